@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SPACE } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import { Problem } from './Note';
+
+export interface BodyProps {
+  /** Pinned under the scrolling part, and above the keyboard. */
+  footer?: ReactNode;
+  problem?: string;
+  children: ReactNode;
+}
+
+/** The inside of a sheet or a panel. */
+export function Body({ footer, problem, children }: BodyProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <>
+      <ScrollView
+        // Without a control inside, only this lets a keyboard scroll it.
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      {footer && (
+        <View style={[styles.footer, { borderColor: colors.divider }]}>
+          <Problem>{problem}</Problem>
+          {footer}
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACE.lg, padding: SPACE.lg, paddingTop: SPACE.xs },
+  footer: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderTopWidth: 1,
+  },
+});

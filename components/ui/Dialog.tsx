@@ -1,0 +1,77 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SPACE } from '@/constants/theme';
+import { COMMON } from '@/constants/wording/common';
+import { useTheme } from '@/hooks/useTheme';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Problem } from './Note';
+import { OverlayHost, OverlayLayer } from './Overlay';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  destructive?: boolean;
+  canConfirm?: boolean;
+  problem?: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+  children?: ReactNode;
+}
+
+export function Dialog(props: Props): ReactElement {
+  const { title, destructive, canConfirm = true, onCancel } = props;
+  const { colors } = useTheme();
+  return (
+    <OverlayHost label={title}>
+      <OverlayLayer placement="center" onClose={onCancel}>
+        <Card style={styles.dialog}>
+          <View
+            style={[styles.strip, { backgroundColor: destructive ? colors.danger : colors.accent }]}
+          />
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            <Text tone="second">{props.message}</Text>
+            {props.children}
+            <Problem>{props.problem}</Problem>
+            <View style={styles.buttons}>
+              <Button
+                testID="cancel"
+                look="quiet"
+                label={COMMON.cancel}
+                onPress={onCancel}
+                style={styles.button}
+              />
+              <Button
+                testID="confirm"
+                look={destructive ? 'danger' : 'primary'}
+                label={props.confirmLabel}
+                disabled={!canConfirm}
+                onPress={props.onConfirm}
+                style={styles.button}
+              />
+            </View>
+          </ScrollView>
+        </Card>
+      </OverlayLayer>
+    </OverlayHost>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    alignSelf: 'center',
+    width: '90%',
+    maxWidth: 340,
+    flexShrink: 1,
+    marginBottom: SPACE.lg,
+  },
+  strip: { height: 4 },
+  content: { gap: SPACE.md, padding: SPACE.xl },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, marginTop: SPACE.xs },
+  button: { flexGrow: 1, flexShrink: 1 },
+});

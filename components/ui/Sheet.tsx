@@ -1,0 +1,91 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import { COLUMN, MOTION_MS, RADIUS, SPACE } from '@/constants/theme';
+import { COMMON } from '@/constants/wording/common';
+import { useTheme } from '@/hooks/useTheme';
+import { Body, type BodyProps } from './Body';
+import { Button } from './Button';
+import { OverlayHost, OverlayLayer } from './Overlay';
+import { Text } from './Text';
+
+interface Props extends BodyProps {
+  title: string;
+  onClose: () => void;
+  /** A question that takes the sheet's place until it is answered. The form keeps its input. */
+  dialog?: ReactNode;
+}
+
+const RISE = 48;
+const CLOSING = { distance: 90, velocity: 900 };
+
+export function Sheet({ title, onClose, dialog, ...body }: Props): ReactElement {
+  const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const offset = useSharedValue(RISE);
+  const position = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  useEffect(() => offset.set(withTiming(0, { duration: MOTION_MS.quick })), [offset]);
+
+  const drag = Gesture.Pan()
+    .withTestId('sheet-drag')
+    .activeOffsetY(8)
+    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY, velocityY }) => {
+      if (translationY > CLOSING.distance || velocityY > CLOSING.velocity) scheduleOnRN(onClose);
+      else offset.set(withTiming(0, { duration: MOTION_MS.quick }));
+    });
+
+  const frame = { backgroundColor: colors.card, paddingBottom: bottom, maxHeight: height * 0.88 };
+  return (
+    <OverlayHost label={title}>
+      <OverlayLayer placement="flex-end" hidden={Boolean(dialog)} onClose={onClose}>
+        <Animated.View testID="sheet" style={[styles.sheet, frame, position]}>
+          <GestureDetector gesture={drag}>
+            <View collapsable={false} style={styles.header}>
+              <View
+                testID="sheet-handle"
+                style={[styles.handle, { backgroundColor: colors.outline }]}
+              />
+              <View style={styles.titleLine}>
+                <Text role="heading" variant="title">
+                  {title}
+                </Text>
+                <Button
+                  iconOnly
+                  icon="close"
+                  look="quiet"
+                  label={COMMON.close}
+                  testID="sheet-close"
+                  onPress={onClose}
+                />
+              </View>
+            </View>
+          </GestureDetector>
+          <Body {...body} />
+        </Animated.View>
+      </OverlayLayer>
+      {dialog}
+    </OverlayHost>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    ...COLUMN,
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  header: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+  handle: { alignSelf: 'center', width: 40, height: 4, borderRadius: RADIUS.round },
+  titleLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACE.sm,
+  },
+});

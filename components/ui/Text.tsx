@@ -1,0 +1,48 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { TYPE } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import type { ColorName } from '@/types/theme';
+
+interface Props extends TextProps {
+  variant?: keyof typeof TYPE;
+  tone?: ColorName;
+  centered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'text',
+  centered,
+  style,
+  ...props
+}: Props): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      // Large type is already large: at twice its size, one word would outgrow a small phone.
+      maxFontSizeMultiplier={TYPE[variant].fontSize > 20 ? 1.5 : 2}
+      style={[
+        styles.text,
+        styles[variant],
+        centered && styles.centered,
+        { color: colors[tone] },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+/** Text that a screen reader speaks when it appears and each time that it changes. */
+export function SpokenText(props: Props & { children: string }): ReactElement {
+  // Phones need telling. In a browser this call does nothing, and the role does the work.
+  useEffect(() => AccessibilityInfo.announceForAccessibility(props.children), [props.children]);
+  return <Text role="status" {...props} />;
+}
+
+const styles = StyleSheet.create({
+  ...TYPE,
+  text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  centered: { textAlign: 'center' },
+});
