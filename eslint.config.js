@@ -67,7 +67,11 @@ module.exports = defineConfig([
               from: LAYERS.slice(0, above + 1),
             })),
             { target: 'components/ui', from: 'components', except: ['./ui'] },
-            { target: 'components/ui', from: 'hooks', except: ['./useTheme.ts'] },
+            {
+              target: 'components/ui',
+              from: 'hooks',
+              except: ['./useTheme.ts', './useTapShield.ts'],
+            },
             { target: 'components/ui', from: 'lib/store' },
           ],
         },

@@ -42,7 +42,11 @@ export function literalGuidance(input) {
   const end = minute(input.plannedEndMs ?? input.startMs + 24 * 3_600_000);
 
   let fit = null;
-  for (let step = now - ((now - origin) % 5); fit === null && Math.max(step, now) <= end; step += 5) {
+  for (
+    let step = now - ((now - origin) % 5);
+    fit === null && Math.max(step, now) <= end;
+    step += 5
+  ) {
     if (literalFits(input, step * 60_000)) fit = Math.max(step, now);
   }
 

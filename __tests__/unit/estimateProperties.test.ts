@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { estimateNight, whatIf } from '@/lib/estimate';
 import { literalCurve, literalFits, literalGuidance, literalPeak } from '../helpers/literalModel';
 import { at, HOUR, MINUTE } from '../helpers/samples';

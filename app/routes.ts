@@ -1,0 +1,6 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+
+/** `Night` has no tab of its own: it opens from History, under History's tab. */
+export type Routes = Record<'Tonight' | 'History' | 'Night' | 'Settings', undefined>;
+
+export type ScreenProps<Name extends keyof Routes> = BottomTabScreenProps<Routes, Name>;

@@ -1,0 +1,59 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { NavigationContainer } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { TabBar } from '@/components/ui/TabBar';
+import { TABS } from '@/constants/wording/common';
+import { useTheme } from '@/hooks/useTheme';
+import { useTick } from '@/hooks/useTick';
+import { HistoryScreen } from './history';
+import { NightScreen } from './night';
+import type { Routes } from './routes';
+import { SettingsScreen } from './settings';
+import { TonightScreen } from './tonight';
+
+const Tab = createBottomTabNavigator<Routes>();
+
+const BAR = [
+  { name: 'Tonight', label: TABS.Tonight, icon: 'nightlight' },
+  { name: 'History', label: TABS.History, icon: 'history' },
+  { name: 'Settings', label: TABS.Settings, icon: 'settings' },
+] as const;
+
+function renderBar({ state, navigation }: BottomTabBarProps): ReactElement {
+  const { name } = state.routes[state.index];
+  const inNight = name === 'Night';
+
+  function select(tab: string): void {
+    // Leaving closes the night, so that Back never returns to one that has since been deleted.
+    if (inNight) navigation.goBack();
+    navigation.navigate(tab);
+  }
+
+  return (
+    <TabBar
+      tabs={BAR}
+      current={inNight ? 'History' : name}
+      behind={inNight ? 'card' : 'ground'}
+      onSelect={select}
+    />
+  );
+}
+
+export function Tabs(): ReactElement {
+  const { colors } = useTheme();
+  useTick();
+  return (
+    <NavigationContainer documentTitle={{ enabled: false }}>
+      <Tab.Navigator
+        backBehavior="history"
+        tabBar={renderBar}
+        screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.ground } }}
+      >
+        <Tab.Screen name="Tonight" component={TonightScreen} />
+        <Tab.Screen name="History" component={HistoryScreen} />
+        <Tab.Screen name="Night" component={NightScreen} />
+        <Tab.Screen name="Settings" component={SettingsScreen} />
+      </Tab.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,18 @@
+import { registerRootComponent } from 'expo';
+import { randomUUID } from 'expo-crypto';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { createElement } from 'react';
+import { Root } from '@/app/root';
+import { databaseFile } from '@/lib/device/databaseFile';
+import { createSqliteStorage } from '@/lib/storage/sqliteStorage';
+import { createAppStore } from '@/lib/store';
+
+void preventAutoHideAsync();
+
+const store = createAppStore({
+  storage: createSqliteStorage(databaseFile),
+  now: () => Date.now(),
+  newId: randomUUID,
+});
+
+registerRootComponent(() => createElement(Root, { store }));
