@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useProfileForm } from '@/components/profile/useProfileForm';
 import { Panel } from '@/components/ui/Panel';
 import { Text } from '@/components/ui/Text';
@@ -13,7 +13,8 @@ export function ProfileSetupScreen(): ReactElement {
   const { createProfile } = useActions();
   const { save, problem } = useSave();
   const shield = useTapShield();
-  const defaults = { ...DEFAULTS, ...localePreferences(), displayUnit: 'pct' } as const;
+  const [locale] = useState(localePreferences);
+  const defaults = { ...DEFAULTS, ...locale, displayUnit: 'pct' } as const;
   const { fields, saveButton } = useProfileForm(defaults, (answers) =>
     save(() => createProfile({ ...defaults, ...answers }), shield),
   );

@@ -6,15 +6,18 @@ const dose = (grams, { sex, weightKg }) => grams / ((sex === 'male' ? 6.8 : 5.5)
 
 /** Gives `{ bac, high }` for each whole minute from `fromMs` to `untilMs`, or to the last rise. */
 export function literalCurve(input, fromMs, untilMs = fromMs) {
-  const drinks = input.drinks.map((drink) => [minute(drink.atMs), dose(drink.grams, input)]);
-  const first = Math.min(minute(fromMs), ...drinks.map(([begins]) => begins));
-  const last = Math.max(minute(untilMs), ...drinks.map(([begins]) => begins + 30));
+  const drinks = input.drinks.map(({ atMs, grams }) => ({
+    begins: minute(atMs),
+    pct: dose(grams, input),
+  }));
+  const first = Math.min(minute(fromMs), ...drinks.map(({ begins }) => begins));
+  const last = Math.max(minute(untilMs), ...drinks.map(({ begins }) => begins + 30));
   const points = [];
   let bac = 0;
   let high = 0;
   for (let now = first; now <= last; now++) {
     let absorbed = 0;
-    for (const [begins, pct] of drinks) {
+    for (const { begins, pct } of drinks) {
       if (now === begins) high += pct;
       if (now >= begins && now < begins + 30) absorbed += pct / 30;
     }

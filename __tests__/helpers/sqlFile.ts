@@ -34,7 +34,6 @@ export async function createSqlFile(bytes?) {
     failWhen: null,
     query,
     exec: (sql) => db.exec(sql),
-    /** sql.js closes and reopens the file to export it, which rolls back and resets pragmas. */
     bytes: () => db.export(),
     rows: () =>
       Object.fromEntries(
@@ -51,7 +50,9 @@ export async function createSqlFile(bytes?) {
         getAllAsync: traced(query),
         async closeAsync() {
           open = false;
-          db.export();
+          // Closing sql.js would delete its file, so do what closing does to a real connection.
+          db.exec('SAVEPOINT closing; ROLLBACK');
+          db.exec('PRAGMA foreign_keys = OFF; PRAGMA secure_delete = OFF; PRAGMA query_only = OFF');
         },
       };
     },

@@ -11,7 +11,7 @@ async function stored(action) {
 }
 
 /** The real store on real SQL at 20:00, with a clock to set and short words for common steps. */
-export async function createWorld({ profile = {}, bytes = undefined, now = undefined } = {}) {
+export async function createWorld({ profile = {}, bytes = undefined } = {}) {
   const file = await createSqlFile(bytes);
   let ids = 0;
 
@@ -36,10 +36,10 @@ export async function createWorld({ profile = {}, bytes = undefined, now = undef
       const { recent, profile: current } = world.state;
       return forecastNight(recent, recent.at(-1), current, selectNowMs(world.state));
     },
-    newStore: () =>
+    newStore: (now = () => world.clockMs) =>
       createAppStore({
         storage: createSqliteStorage(file),
-        now: now ?? (() => world.clockMs),
+        now,
         newId: () => `id-${++ids}`,
       }),
     async restart() {

@@ -73,7 +73,7 @@ export function NightDetail({ logs, log, onBack }: Props): ReactElement {
             <Text variant="caption" tone="faint">
               {night.peakBacPct > 0
                 ? HISTORY.peakAt(format.time(forecast.estimate.peakAtMs))
-                : HISTORY.peak}
+                : HISTORY.estimatedPeak}
             </Text>
             <Text variant="number">{format.bac(night.peakBacPct, night.maxBacPct)}</Text>
           </View>

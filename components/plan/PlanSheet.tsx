@@ -90,7 +90,7 @@ export function PlanSheet({ current, onClose }: Props): ReactElement {
           onPress={() => form.reset(planFormOf({ ...lastPlan, startMs: plan.startMs }))}
         />
       )}
-      <Section title={PLAN.maximum} hint={PLAN.maximumHint}>
+      <Section title={PLAN.maximum}>
         <Stepper
           label={PLAN.maximum}
           testID="plan-max"
@@ -100,12 +100,15 @@ export function PlanSheet({ current, onClose }: Props): ReactElement {
           format={format.bac}
           onChange={(maxBacPct) => form.setValue('maxBacPct', maxBacPct)}
         />
+        {/* One line or the other, so that the stepper does not move under a finger. */}
+        {standardDrinkCanFit(profile, plan.maxBacPct) ? (
+          <Note tone="faint">{PLAN.maximumHint}</Note>
+        ) : (
+          <Note icon="block" tone="danger" spoken>
+            {NOTHING_FITS}
+          </Note>
+        )}
       </Section>
-      {!standardDrinkCanFit(profile, plan.maxBacPct) && (
-        <Note icon="block" tone="danger" spoken>
-          {NOTHING_FITS}
-        </Note>
-      )}
       {exceeds(carriedPct, 0) && (
         <Note icon="history">{PLAN.carried(format.bac(carriedPct, 0))}</Note>
       )}

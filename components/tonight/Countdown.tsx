@@ -26,7 +26,7 @@ export function Countdown({ fromMs, nowMs, untilMs, ink }: Props): ReactElement 
   return (
     <View style={styles.countdown}>
       <Text testID="countdown" variant="strong" style={{ color: ink }}>
-        {SIGNAL.toGo(formatDuration(untilMs - nowMs))}
+        {SIGNAL.toWait(formatDuration(untilMs - nowMs))}
       </Text>
       <View style={[styles.track, { backgroundColor: `${ink}33` }]}>
         <Animated.View style={[styles.left, { backgroundColor: ink }, drained]} />

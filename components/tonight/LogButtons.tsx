@@ -47,7 +47,7 @@ export function LogButtons({ forecast, onAdd }: Props): ReactElement {
             }}
             style={[styles.repeat, { backgroundColor: colors.groundFill }]}
           >
-            <Icon name={peak ? 'warning' : 'replay'} tone="onGround" />
+            <Icon name={peak ? 'warning' : 'repeat'} tone="onGround" />
             <View style={styles.words}>
               <Text variant="row" tone="onGround" numberOfLines={1} maxFontSizeMultiplier={1.5}>
                 {DRINKS.repeat(last.name)}

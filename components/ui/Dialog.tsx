@@ -27,7 +27,7 @@ export function Dialog(props: Props): ReactElement {
   return (
     <OverlayHost label={title}>
       <OverlayLayer placement="center" onClose={onCancel}>
-        <Card style={styles.dialog}>
+        <Card style={[styles.dialog, { boxShadow: `0 0 0 1px ${colors.divider}` }]}>
           <View
             style={[styles.strip, { backgroundColor: destructive ? colors.danger : colors.accent }]}
           />

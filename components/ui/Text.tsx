@@ -43,6 +43,6 @@ export function SpokenText(props: Props & { children: string }): ReactElement {
 
 const styles = StyleSheet.create({
   ...TYPE,
-  text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  text: { flexShrink: 1, maxWidth: '100%', fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
 });

@@ -36,7 +36,7 @@ export const NUMBER_PROBLEMS = {
   other_unit: (unit: string): string => `Only “${unit}” may follow the number here.`,
   not_a_number: 'That is not one plain number. Use digits, such as 45 or 4.5.',
   several_marks: 'There is more than one decimal mark.',
-  thousands_or_decimal: 'That mark could mean thousands or decimals. Type 1000, or 1.5.',
+  thousands_or_decimal: 'Thousands or decimals? Type it like 1000 or 1.5.',
 };
 
 export const TIME_PROBLEMS = {

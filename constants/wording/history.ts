@@ -13,6 +13,7 @@ export const HISTORY = {
   exceeded: 'Exceeded max',
   raisedMark: '(raised)',
   peak: 'Peak',
+  estimatedPeak: 'Estimated peak',
   peakAt: (time: string): string => `Estimated peak, at ${time}`,
   maximum: 'Maximum',
   raised: 'Raised',

@@ -16,7 +16,7 @@ export const SIGNALS = {
   ],
   wait: ({ standardDrink, nextFit }: Facts): [string, string] => [
     `Wait until ${nextFit}`,
-    `${standardDrink} any sooner would pass the maximum.`,
+    `A standard drink (${standardDrink}) does not fit yet.`,
   ],
   above_max: ({ nextFit }: Facts): [string, string] => [
     'Above your maximum',
@@ -41,7 +41,7 @@ export const SIGNALS = {
 };
 
 export const SIGNAL = {
-  toGo: (duration: string): string => `${duration} to go`,
+  toWait: (duration: string): string => `${duration} to wait`,
   emergency:
     'Stop drinking and stay with someone. Call the local emergency number if anyone is hard to wake or breathing slowly.',
   estimated: 'Estimated',
@@ -54,11 +54,11 @@ export const SIGNAL = {
 
 export const TONIGHT = {
   emptyTitle: 'No night planned',
-  emptyMessage: 'Choose a maximum, then log each drink as you go.',
+  emptyMessage: 'Choose a maximum, then log each drink.',
   leftFromLastNight: (bac: string): string => `An estimated ${bac} is left from your last night.`,
   planNight: 'Plan night',
   editPlan: 'Edit plan',
-  carried: (bac: string): string => `${bac} was left from an earlier night at the start.`,
+  carried: (bac: string): string => `Began with ${bac} from an earlier night.`,
   clockBehind: (when: string): string =>
     `This phone’s clock is earlier than your last entry. Until it catches up, the app takes ${when} as now.`,
   endPassed: 'Your planned end has passed. You can still log drinks.',
@@ -66,7 +66,7 @@ export const TONIGHT = {
     `Your night of ${day} was ended automatically after 24 hours.`,
   dismiss: 'Dismiss',
   drinks: 'Tonight’s drinks',
-  noDrinks: 'Nothing logged yet. Tap + Drink for each one.',
+  noDrinks: 'Nothing logged yet.',
   endNight: 'End night',
   endTitle: 'End this night?',
   endMessage: 'It moves to History. Any alcohol still estimated carries into your next night.',

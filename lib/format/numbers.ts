@@ -23,7 +23,8 @@ export function formatGrams(grams: number): string {
 
 export function formatAmount(metric: number, unit: Unit): string {
   const shown = inUnit(metric, unit);
-  // Outside a field, a second decimal is only noise.
-  const short = shown < 1 ? shown : Math.round(shown * 10) / 10;
+  // Outside a field, a second decimal is only noise, and so is a fraction of a glass's millilitres.
+  const scale = unit === 'ml' && shown >= 100 ? 1 : 10;
+  const short = shown < 1 ? shown : Math.round(shown * scale) / scale;
   return `${short} ${UNITS[unit].symbol}`;
 }

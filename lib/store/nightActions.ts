@@ -16,6 +16,7 @@ async function savePlanned({ storage }: Workspace, log: NightLog): Update {
 }
 
 export async function startNight(work: Workspace, plan: Plan): Update {
+  refuseUnless(work.state.profile, 'no_longer_there');
   const night = beginNight(work.state.recent, plan, work.newId(), work.nowMs);
   return savePlanned(work, { night, drinks: [] });
 }

@@ -92,7 +92,10 @@ export function layOutChart(input: ChartInput): ChartGeometry | null {
       past: linePath(between(line, fromMs, nowMs ?? toMs).map(place)),
       future: nowMs === null ? '' : linePath(between(line, nowMs, toMs).map(place)),
       fill: areaPath(line.map(place), yOf(0)),
-      highSide: areaPath(between(estimate.highSide, fromMs, toMs).map(place), yOf(0)),
+      highSide: areaPath(
+        between(estimate.highSide, fromMs, plot.msOf(plot.area.x + plot.area.width)).map(place),
+        yOf(0),
+      ),
       drinks: drinkMarks(input.drinkTimesMs, plot),
     },
     valueTicks: valueTicks(topPctOf(input) * 0.96).map((pct) => ({

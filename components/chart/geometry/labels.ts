@@ -39,7 +39,7 @@ export function labelChart(input: ChartInput, plot: Plot, markers: readonly Poin
   requests.push({
     kind: 'max',
     text: CHART.max(format.bac(maxBacPct)),
-    anchors: [1, 0.6, 0].map((share) => ({ x: area.x + share * area.width, y: maxY })),
+    anchors: [0.97, 0.6, 0.03].map((share) => ({ x: area.x + share * area.width, y: maxY })),
   });
 
   for (const [kind, ms] of [
@@ -48,7 +48,7 @@ export function labelChart(input: ChartInput, plot: Plot, markers: readonly Poin
   ] as const) {
     if (ms === null) continue;
     const line: Box = { ...area, x: xOf(ms), width: 0 };
-    const anchors = [0.05, 0.2, 0.4, 0.6, 0.8].map((share) => ({
+    const anchors = [0.05, 0.17, 0.3, 0.6, 0.85].map((share) => ({
       x: line.x,
       y: line.y + share * line.height,
     }));

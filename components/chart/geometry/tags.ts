@@ -25,7 +25,7 @@ const PADDING = 10;
 const GAP = 2;
 const CLEARANCE = 6;
 const ROW_STEP = 10;
-const COST = { overlap: 1e6, laterAnchor: 3 };
+const COST = { overlap: 1e6, laterAnchor: 6 };
 
 function cheapestSpot(request: TagRequest, area: Box, obstacles: readonly Obstacle[]): Tag {
   const { kind, text, anchors } = request;
