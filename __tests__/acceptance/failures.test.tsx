@@ -1,0 +1,140 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { Root } from '@/app/root';
+import { createMemoryStorage } from '@/lib/storage/memoryStorage';
+import { createAppStore } from '@/lib/store';
+import { IPA, MAN } from '../helpers/samples';
+import {
+  all,
+  expectShown,
+  expectText,
+  fill,
+  get,
+  openApp,
+  openFreshInstall,
+  openNight,
+  settle,
+  tap,
+  typeDrink,
+} from '../helpers/screens';
+
+const MESSAGE = "Couldn't save, try again";
+
+const withTaps =
+  (open, ...ids) =>
+  async () => {
+    const world = await open();
+    await tap(...ids);
+    return world;
+  };
+const night = () => openNight(1);
+const pastNight = () => openApp((world) => world.pastNight('20:00', 1));
+const staleNight = () => openApp((world) => world.plan().then(() => world.setClock('45:00')));
+const withRecent = () =>
+  openApp((world) =>
+    world.plan().then(() => world.actions.addDrink(world.night, { ...IPA, atMs: null }, 'ml')),
+  );
+
+test.each([
+  [
+    'profile-save',
+    withTaps(openFreshInstall, 'gate-age', 'gate-understand', 'gate-continue', 'profile-sex-male'),
+    { 'profile-weight': '70,5' },
+  ],
+  ['profile-save', withTaps(night, 'tab-settings', 'settings-profile'), { 'profile-weight': '80' }],
+  [
+    'setting-save',
+    withTaps(night, 'tab-settings', 'settings-standard'),
+    { 'standard-grams': '12' },
+  ],
+  ['unit-permille', withTaps(night, 'tab-settings'), {}],
+  ['plan-start', withTaps(openApp, 'plan-open'), {}],
+  ['confirm', withTaps(night, 'plan-edit', 'plan-max-up', 'plan-save'), {}],
+  ['tile-wine', withTaps(night, 'add-drink'), {}],
+  ['recent-remove', withTaps(withRecent, 'add-drink'), {}],
+  ['repeat-drink', night, {}],
+  ['undo', withTaps(night, 'repeat-drink'), {}],
+  ['drink-save', withTaps(night, 'drink-row'), { 'drink-volume': '500' }],
+  ['drink-delete', withTaps(night, 'drink-row'), {}],
+  ['confirm', withTaps(night, 'end-night'), {}],
+  ['confirm', withTaps(pastNight, 'tab-history', 'history-row', 'night-delete'), {}],
+  ['notice-dismiss', staleNight, {}],
+  ['confirm', withTaps(night, 'tab-settings', 'settings-wipe'), { 'wipe-word': 'delete' }],
+])(
+  '%#: when %s cannot write, it says so, keeps the input, and works on retry',
+  async (id, open, typed) => {
+    const world = await open();
+    await fill(typed);
+    const before = world.file.rows();
+    world.file.failWhen = (sql) => sql === 'COMMIT';
+    await tap(id);
+    expectShown(MESSAGE);
+    expect(world.file.rows()).toEqual(before);
+    for (const [field, text] of Object.entries(typed)) expect(get(field)).toHaveDisplayValue(text);
+
+    world.file.failWhen = null;
+    await tap(id);
+    expect(screen.queryByText(MESSAGE)).toBeNull();
+    expect(world.file.rows()).not.toEqual(before);
+  },
+);
+
+test('after two failed saves, the retry stores exactly one drink', async () => {
+  const world = await openNight();
+  await typeDrink('Cider', '500', '5');
+  world.file.failWhen = (sql) => sql.includes('INTO presets');
+  await tap('drink-save', 'drink-save');
+  world.file.failWhen = null;
+  await tap('drink-save');
+  expect(world.file.rows().drinks).toMatchObject([{ name: 'Cider' }]);
+});
+
+test('History says when it cannot be read, and does not look empty', async () => {
+  const world = await pastNight();
+  world.file.failWhen = () => true;
+  await tap('tab-history');
+  expect(screen.queryByText('Your past nights appear here.')).toBeNull();
+  world.file.failWhen = null;
+  await tap('retry');
+  expect(all('history-row')).toHaveLength(1);
+});
+
+test('an unreadable database is not a first run, and Retry opens it', async () => {
+  const world = await openApp(async ({ file }) => (file.failWhen = () => true));
+  expectShown('Your data can’t be read');
+  expect(all('gate-age')).toEqual([]);
+  world.file.failWhen = null;
+  await tap('retry');
+  expectShown('No night planned');
+});
+
+test('a crash takes the signal away, and Retry brings it back', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const world = await openNight(1);
+  act(() => world.store.setState({ profile: { ...world.state.profile, weightKg: NaN } }));
+  logged.mockRestore();
+  expectShown('Something went wrong');
+  expect(all('signal')).toEqual([]);
+  await tap('retry');
+  expectText('signal', 'Fits now');
+});
+
+test('the splash holds until the data is in, with no flash of the gate', async () => {
+  const storage = createMemoryStorage();
+  await storage.save({ profile: { id: 'me', ...MAN } });
+  let finishLoading;
+  const load = () => new Promise((resolve) => (finishLoading = () => resolve(storage.load())));
+  render(
+    <Root
+      store={createAppStore({ storage: { ...storage, load }, now: Date.now, newId: () => 'id' })}
+    />,
+  );
+  await settle();
+  expect(hideSplash).not.toHaveBeenCalled();
+  expect(all('gate-age')).toEqual([]);
+
+  finishLoading();
+  await settle();
+  expect(hideSplash).toHaveBeenCalled();
+  expectShown('No night planned');
+});

@@ -1,0 +1,104 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { AppState, Modal, Platform } from 'react-native';
+import { Root } from '@/app/root';
+import { at } from './samples';
+import { createWorld } from './world';
+
+export const get = (id) => screen.getByTestId(id);
+export const all = (id) => screen.queryAllByTestId(id);
+
+/** Lets the store's queue, and the forms' validation, run to their end. */
+export async function settle() {
+  await act(() => new Promise(setImmediate));
+  for (const chart of all('chart'))
+    fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 334 } } });
+}
+
+/** The whole app at 20:00 on real SQL, after `prepare` has set up its data. */
+export async function openApp(prepare = async (_world) => {}, options = {}) {
+  jest.setSystemTime(at('20:00'));
+  const world = await createWorld(options);
+  await prepare(world);
+  jest.setSystemTime(world.clockMs);
+  world.store = world.newStore(() => Date.now());
+  render(<Root store={world.store} />);
+  await settle();
+  return world;
+}
+
+export const openFreshInstall = () => openApp(undefined, { profile: null });
+
+export const openNight = (beers = 0, plan = {}, profile = {}) =>
+  openApp(
+    async (world) => {
+      await world.plan(plan);
+      await world.drink(beers);
+    },
+    { profile },
+  );
+
+export async function tap(...ids) {
+  for (const id of ids) {
+    fireEvent.press(screen.getAllByTestId(id)[0]);
+    await settle();
+  }
+}
+
+export async function fill(values) {
+  for (const [id, text] of Object.entries(values)) fireEvent.changeText(get(id), text);
+  await settle();
+}
+
+export async function typeDrink(name, volume, abv) {
+  await tap('add-drink', 'drink-custom');
+  await fill({ 'drink-name': name, 'drink-volume': volume, 'drink-abv': abv });
+}
+
+/** Through the platform's own picker, which knows nothing of the right day. */
+export async function pickTime(id, clock) {
+  const date = new Date(2001, 0, 1, ...clock.split(':').map(Number));
+  await tap(id);
+  const picker =
+    Platform.OS === 'android'
+      ? DateTimePickerAndroid.open.mock.lastCall[0]
+      : get('time-wheel').props;
+  await act(async () => picker.onValueChange({}, date));
+  await (Platform.OS === 'android' ? settle() : tap(id));
+}
+
+export async function setAppState(status) {
+  const listeners = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change');
+  act(() => listeners.forEach(([, listener]) => listener(status)));
+  await settle();
+}
+
+/** Locks the phone, and unlocks it at `time`. No timer runs in between. */
+export async function reopenAt(time) {
+  await setAppState('background');
+  jest.setSystemTime(typeof time === 'string' ? at(time) : time);
+  await setAppState('active');
+}
+
+export async function letTimePass(ms) {
+  await act(() => jest.advanceTimersByTimeAsync(ms));
+  await settle();
+}
+
+export async function pressBack() {
+  act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+  await settle();
+}
+
+export function chartLabels() {
+  return within(get('chart'))
+    .UNSAFE_queryAllByType('RNSVGTSpan')
+    .map(({ props }) => props.content);
+}
+
+/** Like `toHaveTextContent`, for a part of the text. */
+export function expectText(id, ...parts) {
+  for (const part of parts) expect(get(id)).toHaveTextContent(part, { exact: false });
+}
+
+export const expectShown = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
