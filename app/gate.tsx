@@ -35,7 +35,7 @@ export function GateScreen({ onPass }: { onPass: () => void }): ReactElement {
     >
       <View style={styles.opening}>
         <IconBadge name="shield" size={64} round />
-        <Text role="heading" variant="title" centered>
+        <Text role="heading" aria-level={1} variant="title" centered>
           {GATE.title}
         </Text>
       </View>

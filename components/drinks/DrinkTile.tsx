@@ -60,6 +60,12 @@ const styles = StyleSheet.create({
     padding: 10,
     borderRadius: RADIUS.button,
   },
-  name: { flexDirection: 'row', alignItems: 'center', gap: 6, marginBottom: 2 },
+  name: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    marginBottom: 2,
+  },
   warning: { fontWeight: '700' },
 });

@@ -32,7 +32,7 @@ export function Dialog(props: Props): ReactElement {
             style={[styles.strip, { backgroundColor: destructive ? colors.danger : colors.accent }]}
           />
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <Text role="heading" variant="title">
+            <Text role="heading" aria-level={1} variant="title">
               {title}
             </Text>
             <Text tone="second">{props.message}</Text>

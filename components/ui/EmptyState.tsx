@@ -14,7 +14,14 @@ export function EmptyState({ icon, title, message }: Props): ReactElement {
   return (
     <View style={styles.empty}>
       <IconBadge name={icon} size={120} round fill="groundFill" tone="groundAccent" />
-      <Text role="heading" variant="title" tone="onGround" centered style={styles.title}>
+      <Text
+        role="heading"
+        aria-level={1}
+        variant="title"
+        tone="onGround"
+        centered
+        style={styles.title}
+      >
         {title}
       </Text>
       <Text tone="onGroundFaint" centered>

@@ -44,6 +44,7 @@ export function Panel({ title, onBack, aboveTabBar, ...body }: Props): ReactElem
             )}
             <Text
               role="heading"
+              aria-level={1}
               variant="strong"
               centered
               style={[styles.title, onBack && styles.balanced]}

@@ -35,7 +35,7 @@ export function ScreenTitle({ icon, title, action }: TitleProps): ReactElement {
   return (
     <View style={styles.titleLine}>
       <Icon name={icon} size={26} tone="onGround" />
-      <Text role="heading" variant="title" tone="onGround" style={styles.title}>
+      <Text role="heading" aria-level={1} variant="title" tone="onGround" style={styles.title}>
         {title}
       </Text>
       {action}

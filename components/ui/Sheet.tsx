@@ -51,7 +51,7 @@ export function Sheet({ title, onClose, dialog, ...body }: Props): ReactElement 
                 style={[styles.handle, { backgroundColor: colors.outline }]}
               />
               <View style={styles.titleLine}>
-                <Text role="heading" variant="title">
+                <Text role="heading" aria-level={1} variant="title">
                   {title}
                 </Text>
                 <Button

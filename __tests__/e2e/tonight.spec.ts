@@ -1,0 +1,193 @@
+import { at, HOUR, IPA } from '../helpers/samples';
+import { expect, test } from './driver';
+import { stage } from './scenes';
+
+const SIGNALS = {
+  'signal-no-drinks': ['green', 'Fits now', '14 g', 'Estimated 0.000 %'],
+  'signal-wait': ['amber', 'Wait until 23:35', '1 h 10 min', 'Falling'],
+  'signal-heading-above': [
+    'amber',
+    'Wait until 23:40',
+    'heading to 0.075 % at 20:30',
+    'above the maximum',
+  ],
+  'signal-above': ['red', 'Above your maximum', 'before 23:40'],
+  'signal-outlasts-end': ['red', 'No more drinks fit before end', 'outlast your end at 21:00'],
+  'signal-end-passed': ['red', 'No more drinks fit before end', '22:00 has passed'],
+  'signal-24-hours': ['red', 'No more drinks fit tonight'],
+  'signal-nothing-fits': ['red', 'No standard drink fits this maximum'],
+  'signal-thirty-drinks': ['red', 'Above your maximum', 'emergency number'],
+  'signal-extreme': ['red', '9.166 %', 'emergency number'],
+  'signal-carried-over': ['red', 'Above your maximum', '0.067 % from an earlier night'],
+  'signal-clock-behind': ['amber', 'Wait until 21:50'],
+};
+
+for (const [name, [color, ...words]] of Object.entries(SIGNALS)) {
+  test(`${name} reads right, and all that matters is in view`, async ({ app }) => {
+    await stage(app, name);
+    await expect(app.get(`signal-${color}`)).toBeVisible();
+    for (const text of words) await expect(app.get('signal')).toContainText(text);
+    for (const id of ['signal', 'chart', 'add-drink'])
+      await expect(app.get(id)).toBeInViewport({ ratio: 0.99 });
+    await expect(app.text('Estimate only. Never drive.')).toBeInViewport({ ratio: 0.99 });
+  });
+}
+
+test.describe('taps, counted from Tonight', () => {
+  test.beforeEach(({ app }) =>
+    app.openWith(async (world) => {
+      await world.plan();
+      await world.actions.addDrink(world.night, { ...IPA, atMs: null }, 'ml');
+      await world.setClock('22:00');
+    }),
+  );
+
+  const WAYS = [
+    [1, ['repeat-drink'], /IPA22:00/],
+    ...['Beer', 'Wine', 'Shot', 'Cocktail'].map((name) => [
+      2,
+      ['add-drink', `tile-${name.toLowerCase()}`],
+      new RegExp(`${name}22:00`),
+    ]),
+    [2, ['add-drink', 'tile-recent'], /IPA22:00/],
+    [3, ['add-drink', 'drink-sizes', 'tile-beer-500'], /500 ml/],
+    [3, ['add-drink', 'drink-sizes', 'tile-pint'], /568 ml/],
+    [3, ['add-drink', 'drink-sizes', 'tile-beer-12oz'], /355 ml/],
+    [3, ['add-drink', 'drink-sizes', 'tile-large-wine'], /250 ml/],
+    [3, ['add-drink', 'drink-sizes', 'tile-double'], /80 ml/],
+    [3, ['add-drink', 'ago-15', 'tile-beer'], /Beer21:45/],
+    [3, ['add-drink', 'ago-30', 'tile-beer'], /Beer21:30/],
+    [3, ['add-drink', 'ago-60', 'tile-beer'], /Beer21:00/],
+  ];
+
+  for (const [taps, ids, row] of WAYS) {
+    test(`${ids.join(', ')}: ${taps}, and 1 to undo`, async ({ app }) => {
+      await app.tap(...ids);
+      await expect(app.get('drink-row')).toHaveText([row, /IPA20:00/]);
+      expect(app.taps).toBe(taps);
+      await app.tap('undo');
+      await expect(app.get('drink-row')).toHaveText([/IPA20:00/]);
+    });
+  }
+
+  test('an edit and a delete: 1 to undo', async ({ app }) => {
+    await app.tap('drink-row');
+    await app.fill({ 'drink-volume': '100' });
+    await app.tap('drink-save', 'undo');
+    await expect(app.get('drink-row')).toContainText('440 ml');
+    await app.tap('drink-row', 'drink-delete', 'undo');
+    await expect(app.get('drink-row')).toContainText('440 ml');
+  });
+});
+
+async function centreOf(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return [x + width / 2, y + height / 2];
+}
+
+for (const [id, ...before] of [['repeat-drink'], ['tile-cocktail', 'add-drink'], ['add-drink']]) {
+  test(`a double tap on ${id} acts once, and its second half hits nothing`, async ({
+    app,
+    page,
+  }) => {
+    await app.openNight(1);
+    await app.tap(...before);
+    await app.settle();
+    const spot = await centreOf(app.get(id));
+    // Timers stand still, so that a slow machine cannot stretch the two taps apart.
+    await page.clock.pauseAt(at('20:00:30'));
+    await page.mouse.click(...spot);
+    await page.waitForTimeout(300);
+    await page.mouse.click(...spot);
+    await page.clock.resume();
+    await app.settle();
+    await expect(app.get('drink-row')).toHaveCount(id === 'add-drink' ? 1 : 2);
+    await expect(app.get('tile-beer')).toHaveCount(id === 'add-drink' ? 1 : 0);
+    await expect(app.get('drink-name')).toHaveCount(0);
+  });
+}
+
+test('a sheet closes by a drag, by its button, by Escape and by a tap outside', async ({
+  app,
+  page,
+}) => {
+  await app.openNight();
+  const drag = async () => {
+    const [x, y] = await centreOf(app.get('sheet-handle'));
+    await page.mouse.move(x, y);
+    await page.mouse.down();
+    await page.mouse.move(x, y + 180, { steps: 10 });
+    await page.mouse.up();
+  };
+  for (const close of [
+    drag,
+    () => app.tap('sheet-close'),
+    () => page.keyboard.press('Escape'),
+    () => page.mouse.click(195, 40),
+  ]) {
+    await app.tap('add-drink');
+    await app.settle();
+    await close();
+    await expect(app.get('sheet')).toHaveCount(0);
+  }
+});
+
+test('a typed time reaches back across midnight, and an ambiguous one is named', async ({
+  app,
+}) => {
+  await app.openNight(0, {}, { clock24: false });
+  await app.setClock('24:20');
+  await app.typeDrink('<b>Mead</b>', '200 ml', '11');
+  await app.fill({ 'drink-time': '11:50' });
+  await expect(app.text('Add am or pm.')).toBeVisible();
+  await expect(app.get('drink-save')).toBeDisabled();
+  await app.fill({ 'drink-time': '11:50pm' });
+  await app.tap('drink-save');
+  await expect(app.get('drink-row')).toContainText('<b>Mead</b>11:50 PM');
+});
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true, isMobile: true });
+
+  test('a sideways drag reads the chart, and an upward one scrolls', async ({
+    app,
+    page,
+    context,
+  }) => {
+    await app.openNight(6);
+    const session = await context.newCDPSession(page);
+    const [x, y] = await centreOf(app.get('chart'));
+    const touch = (type, ...touchPoints) =>
+      session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    async function swipe(dx, dy) {
+      await touch('touchStart', { x, y });
+      for (let step = 1; step <= 10; step++)
+        await touch('touchMove', { x: x + (dx * step) / 10, y: y + (dy * step) / 10 });
+    }
+
+    await swipe(-160, 0);
+    await expect(app.get('chart-reading')).toHaveText('0.000 % at 20:00');
+    await touch('touchMove', { x, y });
+    await expect(app.get('chart-reading')).toHaveText(/0\.0[89]\d % at 00:\d\d/);
+    await touch('touchEnd');
+    await expect(app.get('chart-reading')).toHaveCount(0);
+
+    await swipe(0, -150);
+    await touch('touchEnd');
+    await expect.poll(async () => (await centreOf(app.get('chart')))[1]).toBeLessThan(y - 100);
+  });
+});
+
+test('History draws only the rows in view, and reaches the oldest night', async ({ app, page }) => {
+  await app.openWith(async (world) => {
+    for (let day = 200; day > 0; day--) await world.pastNight(at('20:00') - day * 24 * HOUR, 0);
+  });
+  await app.tap('tab-history');
+  await page.mouse.move(195, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(app.text('June 2026')).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [50] });
+  await expect(app.text('9 of 9 nights kept the maximum')).toBeVisible();
+  expect(await app.get('history-row').count()).toBeLessThan(100);
+});
