@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { historyItems } from '@/components/history/historyItems';
 import { HistoryRow } from '@/components/history/HistoryRow';
@@ -17,27 +17,25 @@ import type { ScreenProps } from './routes';
 export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElement {
   const { loadMoreHistory, openNight } = useActions();
   const history = useAppState((state) => state.history);
-  const items = useMemo(() => historyItems(history?.summaries ?? []), [history]);
+  const items = historyItems(history?.summaries ?? []);
   const [failed, setFailed] = useState(false);
 
-  const loadMore = useCallback(() => {
+  function loadMore(): void {
     void loadMoreHistory().then((failure) => setFailed(failure !== null));
-  }, [loadMoreHistory]);
+  }
 
-  const open = useCallback(
-    async (night: EndedNight) => {
-      const failure = await openNight(night);
-      setFailed(failure !== null);
-      if (!failure) navigation.navigate('Night');
-    },
-    [openNight, navigation],
-  );
+  async function open(night: EndedNight): Promise<void> {
+    const failure = await openNight(night);
+    setFailed(failure !== null);
+    if (!failure) navigation.navigate('Night');
+  }
 
   // Also when every loaded night has been deleted and older ones remain.
   const needsPage = items.length === 0 && history?.olderThan !== null;
+  const loadPage = useEffectEvent(loadMore);
   useEffect(() => {
-    if (needsPage) loadMore();
-  }, [needsPage, history, loadMore]);
+    if (needsPage) loadPage();
+  }, [needsPage, history]);
 
   return (
     <Screen>

@@ -12,6 +12,7 @@ import { TapShieldProvider } from '@/components/ui/TapShield';
 import { COLUMN, THEMES } from '@/constants/theme';
 import { StoreContext, useActions, useAppState } from '@/hooks/useAppState';
 import { ThemeContext } from '@/hooks/useTheme';
+import { zoneSignature } from '@/lib/format/instants';
 import type { AppStore } from '@/lib/store';
 import { GateScreen } from './gate';
 import { ProfileSetupScreen } from './profile-setup';
@@ -26,9 +27,11 @@ function FirstRun(): ReactElement {
 function CurrentScreen(): ReactNode {
   const phase = useAppState((state) => state.phase);
   const hasProfile = useAppState((state) => state.profile !== null);
+  // Times are formatted once and kept, so a new time zone needs new screens.
+  const zone = useAppState((state) => zoneSignature(state.clockMs));
   if (phase === 'loading') return null;
   if (phase !== 'ready') return <TroubleScreen trouble={phase} />;
-  return hasProfile ? <Tabs /> : <FirstRun />;
+  return hasProfile ? <Tabs key={zone} /> : <FirstRun />;
 }
 
 /** Holds the splash until the data and the icons are in. Above the boundary, so a crash lifts it too. */

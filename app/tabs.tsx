@@ -1,7 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { enableScreens } from 'react-native-screens';
 import { TabBar } from '@/components/ui/TabBar';
 import { TABS } from '@/constants/wording/common';
 import { useTheme } from '@/hooks/useTheme';
@@ -11,9 +10,6 @@ import { NightScreen } from './night';
 import type { Routes } from './routes';
 import { SettingsScreen } from './settings';
 import { TonightScreen } from './tonight';
-
-// Already so on phones. In a browser it takes hidden tabs out of the keyboard's way.
-enableScreens();
 
 const Tab = createBottomTabNavigator<Routes>();
 

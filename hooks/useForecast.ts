@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { forecastNight, type Forecast } from '@/lib/night/forecast';
 import type { NightLog } from '@/types/records';
 import { useNowMs, useProfile } from './useAppState';
@@ -7,5 +6,5 @@ import { useNowMs, useProfile } from './useAppState';
 export function useForecast(logs: NightLog[], log: NightLog): Forecast {
   const profile = useProfile();
   const nowMs = useNowMs();
-  return useMemo(() => forecastNight(logs, log, profile, nowMs), [logs, log, profile, nowMs]);
+  return forecastNight(logs, log, profile, nowMs);
 }

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { DRINKS } from '@/constants/wording/drinks';
 import { formatAmount, formatBac, formatBacNumber, formatGrams } from '@/lib/format/numbers';
 import { formatHour, formatTime } from '@/lib/format/times';
@@ -23,19 +22,17 @@ export interface Format {
 /** Formatting in the user's own units and clock. */
 export function useFormat(): Format {
   const { displayUnit, clock24, weightUnit, volumeUnit, standardDrinkGrams } = useProfile();
-  return useMemo(() => {
-    const standardDrinks = (grams: number): string =>
-      standardDrinksIn(grams, standardDrinkGrams).toFixed(1);
-    return {
-      bac: (bacPct, limitPct = Infinity) => formatBac(shownAgainst(bacPct, limitPct), displayUnit),
-      bacNumber: (bacPct) => formatBacNumber(bacPct, displayUnit),
-      time: (ms) => formatTime(ms, clock24),
-      hour: (ms) => formatHour(ms, clock24),
-      weight: (kg) => formatAmount(kg, weightUnit),
-      size: ({ volumeMl, abvPct }) =>
-        `${formatAmount(volumeMl, volumeUnit)} · ${formatAmount(abvPct, 'abv')}`,
-      standardDrinks,
-      alcohol: (grams) => `${formatGrams(grams)} · ${DRINKS.standardLong(standardDrinks(grams))}`,
-    };
-  }, [displayUnit, clock24, weightUnit, volumeUnit, standardDrinkGrams]);
+  const standardDrinks = (grams: number): string =>
+    standardDrinksIn(grams, standardDrinkGrams).toFixed(1);
+  return {
+    bac: (bacPct, limitPct = Infinity) => formatBac(shownAgainst(bacPct, limitPct), displayUnit),
+    bacNumber: (bacPct) => formatBacNumber(bacPct, displayUnit),
+    time: (ms) => formatTime(ms, clock24),
+    hour: (ms) => formatHour(ms, clock24),
+    weight: (kg) => formatAmount(kg, weightUnit),
+    size: ({ volumeMl, abvPct }) =>
+      `${formatAmount(volumeMl, volumeUnit)} · ${formatAmount(abvPct, 'abv')}`,
+    standardDrinks,
+    alcohol: (grams) => `${formatGrams(grams)} · ${DRINKS.standardLong(standardDrinks(grams))}`,
+  };
 }

@@ -18,6 +18,7 @@ import {
   tap,
   typeDrink,
 } from '../helpers/screens';
+import { setTimeZone } from '../helpers/timeZone';
 
 describe('the signal', () => {
   test('a screen reader hears each change once, and no ticks', async () => {
@@ -41,6 +42,14 @@ describe('the signal', () => {
     await reopenAt('17:00');
     expectText('notice', 'clock is earlier than your last entry');
     expectText('signal', 'Wait until 21:50');
+  });
+
+  test('a change of zone mid-night re-reads every time on screen', async () => {
+    await openNight(2);
+    setTimeZone('Asia/Kolkata');
+    await reopenAt('20:01');
+    expectText('signal', 'Wait until 03:20', 'at 02:00');
+    expect(all('drink-row')[0]).toHaveTextContent(/01:30/);
   });
 
   test('a night that goes stale on screen ends on the next tick', async () => {

@@ -1,4 +1,4 @@
-import { memo, useId, type ReactElement } from 'react';
+import { useId, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Rect, Stop, Text } from 'react-native-svg';
 import { useTheme } from '@/hooks/useTheme';
@@ -36,11 +36,7 @@ const TAG_TONES: Record<TagKind, ColorName> = {
   nextFit: 'warning',
 };
 
-export const ChartDrawing = memo(function ChartDrawing({
-  geometry,
-  width,
-  height,
-}: Props): ReactElement {
+export function ChartDrawing({ geometry, width, height }: Props): ReactElement {
   const { colors } = useTheme();
   const fadeId = useId();
   const { plot, paths, maxY, endX, nextFitX, now, peak, tags } = geometry;
@@ -147,7 +143,7 @@ export const ChartDrawing = memo(function ChartDrawing({
       ))}
     </Svg>
   );
-});
+}
 
 function ValueTag({ tag: { kind, text, x, y, width, height } }: { tag: Tag }): ReactElement {
   const { colors } = useTheme();

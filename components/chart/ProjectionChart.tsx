@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CHART } from '@/constants/wording/chart';
 import { useFormat, type Format } from '@/hooks/useFormat';
@@ -23,22 +23,20 @@ export function ProjectionChart({ forecast }: { forecast: Forecast }): ReactElem
   const format = useFormat();
   const [width, setWidth] = useState(0);
 
-  const geometry = useMemo(() => {
-    const { night, drinks, estimate } = forecast;
-    const active = night.status === 'active';
-    return layOutChart({
-      width,
-      height: HEIGHT,
-      estimate,
-      maxBacPct: night.maxBacPct,
-      startMs: startMsOf(night),
-      nowMs: active ? estimate.nowMs : null,
-      endMs: plannedEndMsOf(night),
-      nextFitMs: active ? awaitedFitMs(estimate) : null,
-      drinkTimesMs: drinks.map(({ consumedAt }) => toMs(consumedAt)),
-      format,
-    });
-  }, [forecast, format, width]);
+  const { night, drinks, estimate } = forecast;
+  const active = night.status === 'active';
+  const geometry = layOutChart({
+    width,
+    height: HEIGHT,
+    estimate,
+    maxBacPct: night.maxBacPct,
+    startMs: startMsOf(night),
+    nowMs: active ? estimate.nowMs : null,
+    endMs: plannedEndMsOf(night),
+    nextFitMs: active ? awaitedFitMs(estimate) : null,
+    drinkTimesMs: drinks.map(({ consumedAt }) => toMs(consumedAt)),
+    format,
+  });
 
   return (
     <View
@@ -51,7 +49,7 @@ export function ProjectionChart({ forecast }: { forecast: Forecast }): ReactElem
       style={styles.chart}
     >
       {geometry && <ChartDrawing geometry={geometry} width={width} height={HEIGHT} />}
-      {geometry && <ChartScrubber plot={geometry.plot} maxBacPct={forecast.night.maxBacPct} />}
+      {geometry && <ChartScrubber plot={geometry.plot} maxBacPct={night.maxBacPct} />}
     </View>
   );
 }

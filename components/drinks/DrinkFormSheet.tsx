@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
@@ -39,6 +39,7 @@ export function DrinkFormSheet({ forecast, drink, initial, onClose }: Props): Re
   const [asking, setAsking] = useState(false);
 
   const form = useForm({ defaultValues: initial, mode: 'onChange' });
+  const { isValid } = useFormState({ control: form.control });
   const values = useWatch({ control: form.control, compute: (all: DrinkForm) => all });
   const entry = readDrinkForm(values);
   const grams = entry ? gramsOf(entry) : 0;
@@ -88,7 +89,7 @@ export function DrinkFormSheet({ forecast, drink, initial, onClose }: Props): Re
         <Button
           label={COMMON.save}
           testID="drink-save"
-          disabled={!form.formState.isValid}
+          disabled={!isValid}
           onPress={submit}
           style={styles.save}
         />

@@ -22,12 +22,7 @@ interface Props {
 /** More than any usual night has. A night of 500 must not draw 500 rows. */
 const PAGE = 30;
 
-export const DrinkList = memo(function DrinkList({
-  drinks,
-  empty,
-  fill,
-  onEdit,
-}: Props): ReactElement {
+export function DrinkList({ drinks, empty, fill, onEdit }: Props): ReactElement {
   const [shown, setShown] = useState(PAGE);
   if (drinks.length === 0) {
     return (
@@ -52,7 +47,7 @@ export const DrinkList = memo(function DrinkList({
       )}
     </Card>
   );
-});
+}
 
 interface RowProps extends Pick<Props, 'onEdit'> {
   drink: Drink;

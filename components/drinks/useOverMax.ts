@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useFormat } from '@/hooks/useFormat';
 import { exceeds, type Intake } from '@/lib/estimate';
 import { previewPeak, type Forecast } from '@/lib/night/forecast';
@@ -10,7 +9,7 @@ import type { Drink } from '@/types/records';
  */
 export function useOverMax(forecast: Forecast, replaced?: Drink): (added: Intake) => string | null {
   const format = useFormat();
-  const peakWith = useMemo(() => previewPeak(forecast, replaced), [forecast, replaced]);
+  const peakWith = previewPeak(forecast, replaced);
   const { maxBacPct } = forecast.night;
   return (added) => {
     const peakPct = peakWith(added);

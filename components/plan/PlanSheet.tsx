@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Note } from '@/components/ui/Note';
@@ -40,6 +40,7 @@ export function PlanSheet({ current, onClose }: Props): ReactElement {
     defaultValues: planFormOf(current ? planOf(current) : DEFAULT_PLAN),
     mode: 'onChange',
   });
+  const { isValid } = useFormState({ control: form.control });
   const plan = readPlanForm(useWatch({ control: form.control, compute: (all: PlanForm) => all }));
   const carriedPct = carriedOverPct(earlier, profile, plan.startMs ?? nowMs);
   const lastNight = current ? undefined : earlier.at(-1)?.night;
@@ -53,7 +54,7 @@ export function PlanSheet({ current, onClose }: Props): ReactElement {
     <Button
       label={current ? COMMON.save : PLAN.start}
       testID={current ? 'plan-save' : 'plan-start'}
-      disabled={!form.formState.isValid}
+      disabled={!isValid}
       onPress={raising ? () => setAsking(true) : store}
     />
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Controller, FormProvider, useForm } from 'react-hook-form';
+import { Controller, FormProvider, useForm, useFormState } from 'react-hook-form';
 import { AmountField } from '@/components/ui/AmountField';
 import { Button } from '@/components/ui/Button';
 import { Choice } from '@/components/ui/Choice';
@@ -43,6 +43,7 @@ export function useProfileForm(
       standardDrink: storedAmount(standardDrinkGrams, 'g'),
     },
   });
+  const { isValid } = useFormState({ control: form.control });
 
   function submit(): void {
     const values = form.getValues();
@@ -85,12 +86,7 @@ export function useProfileForm(
     </FormProvider>
   );
   const saveButton = (
-    <Button
-      label={COMMON.save}
-      testID="profile-save"
-      disabled={!form.formState.isValid}
-      onPress={submit}
-    />
+    <Button label={COMMON.save} testID="profile-save" disabled={!isValid} onPress={submit} />
   );
   return { fields, saveButton };
 }

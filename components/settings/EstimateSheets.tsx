@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
+import { FormProvider, useForm, useFormState } from 'react-hook-form';
 import {
   readStandardDrink,
   StandardDrinkFields,
@@ -47,10 +47,11 @@ function SettingSheet({ valid = true, changes, ...sheet }: SettingProps): ReactE
 export function StandardDrinkSheet({ onClose }: Props): ReactElement {
   const standardDrink = storedAmount(useProfile().standardDrinkGrams, 'g');
   const form = useForm<StandardDrinkForm>({ mode: 'onChange', defaultValues: { standardDrink } });
+  const { isValid } = useFormState({ control: form.control });
   return (
     <SettingSheet
       title={PROFILE.standardDrink}
-      valid={form.formState.isValid}
+      valid={isValid}
       changes={() => ({ standardDrinkGrams: readStandardDrink(form.getValues()) })}
       onClose={onClose}
     >

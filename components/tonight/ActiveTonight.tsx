@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ProjectionChart } from '@/components/chart/ProjectionChart';
 import { DrinkList } from '@/components/drinks/DrinkList';
@@ -29,6 +29,8 @@ interface Props {
 
 export function ActiveTonight({ recent, log }: Props): ReactElement {
   const forecast = useForecast(recent, log);
+  // The signal is drawn first. The chart, the list and a closing sheet follow a frame later.
+  const unhurried = useDeferredValue(forecast);
   const [overlay, setOverlay] = useState<'plan' | 'explainer' | 'end' | null>(null);
   const [drinkTarget, setDrinkTarget] = useState<DrinkTarget>(null);
   const close = (): void => setOverlay(null);
@@ -62,10 +64,10 @@ export function ActiveTonight({ recent, log }: Props): ReactElement {
         {endPassed && <Notice text={TONIGHT.endPassed}>{endButton}</Notice>}
         <Notices />
         <Card style={styles.chart}>
-          <ProjectionChart forecast={forecast} />
+          <ProjectionChart forecast={unhurried} />
         </Card>
         <Section onGround title={TONIGHT.drinks}>
-          <DrinkList drinks={log.drinks} empty={TONIGHT.noDrinks} onEdit={setDrinkTarget} />
+          <DrinkList drinks={unhurried.drinks} empty={TONIGHT.noDrinks} onEdit={setDrinkTarget} />
         </Section>
         {!endPassed && endButton}
       </ScreenScroll>
@@ -75,7 +77,7 @@ export function ActiveTonight({ recent, log }: Props): ReactElement {
         <LogButtons forecast={forecast} onAdd={() => setDrinkTarget('new')} />
       </Dock>
 
-      <DrinkSheet forecast={forecast} target={drinkTarget} onClose={() => setDrinkTarget(null)} />
+      <DrinkSheet forecast={unhurried} target={drinkTarget} onClose={() => setDrinkTarget(null)} />
       {overlay === 'plan' && <PlanSheet current={log.night} onClose={close} />}
       {overlay === 'explainer' && <ExplainerSheet forecast={forecast} onClose={close} />}
       {overlay === 'end' && <EndNightDialog onClose={close} />}

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TapShieldContext } from '@/hooks/useTapShield';
 
@@ -24,7 +24,7 @@ export function TapShield(): ReactNode {
 
 export function TapShieldProvider({ children }: { children: ReactNode }): ReactElement {
   const [count, setCount] = useState(0);
-  const raise = useCallback(() => setCount((before) => before + 1), []);
+  const raise = (): void => setCount((before) => before + 1);
   return (
     <TapShieldContext value={raise}>
       {children}

@@ -23,6 +23,12 @@ export function clockTimeOf(ms: number): ClockTime {
   return { hours: date.getHours(), minutes: date.getMinutes() };
 }
 
+/** Changes with the time zone, and not with daylight saving: it holds both seasons' offsets. */
+export function zoneSignature(ms: number): string {
+  const year = new Date(ms).getUTCFullYear();
+  return [0, 6].map((month) => new Date(Date.UTC(year, month)).getTimezoneOffset()).join();
+}
+
 export function readsAs(ms: number, time: ClockTime): boolean {
   const { hours, minutes } = clockTimeOf(ms);
   return hours === time.hours && minutes === time.minutes;
