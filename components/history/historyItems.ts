@@ -3,7 +3,7 @@ import { startMsOf } from '@/lib/night/clock';
 import { keptMaximum } from '@/lib/night/ending';
 import type { NightSummary } from '@/types/records';
 
-export interface Month {
+interface Month {
   ms: number;
   nights: number;
   kept: number;

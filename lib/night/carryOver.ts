@@ -4,7 +4,7 @@ import type { Body, Drink, Night, NightLog } from '@/types/records';
 import { startMsOf } from './clock';
 import { CARRY_OVER_MS } from './limits';
 
-export function intakeOf(drinks: readonly Drink[]): Intake[] {
+function intakeOf(drinks: readonly Drink[]): Intake[] {
   return drinks.map((drink) => ({ atMs: toMs(drink.consumedAt), grams: drink.gramsAlcohol }));
 }
 

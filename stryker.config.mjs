@@ -1,0 +1,22 @@
+import jestConfig from './jest.config.js';
+
+const logic = jestConfig.projects.find(({ displayName }) => displayName === 'logic');
+
+export default {
+  mutate: ['lib/estimate/**/*.ts', 'lib/night/**/*.ts'],
+  testRunner: 'jest',
+  // Only the rules' own suites, so that a mutant is not killed by accident in a slow one.
+  jest: {
+    config: {
+      ...logic,
+      projects: undefined,
+      testMatch: ['<rootDir>/__tests__/unit/{estimate,estimateProperties,drinks,plans}.test.ts'],
+    },
+  },
+  ignorePatterns: ['build', 'dist', 'docs'],
+  tempDirName: 'build/stryker',
+  reporters: ['clear-text', 'html'],
+  clearTextReporter: { logTests: false, reportTests: false },
+  htmlReporter: { fileName: 'build/mutation.html' },
+  thresholds: { break: 90 },
+};
