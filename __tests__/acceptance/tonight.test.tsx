@@ -21,12 +21,24 @@ import {
 import { setTimeZone } from '../helpers/timeZone';
 
 describe('the signal', () => {
+  const spoken = AccessibilityInfo.announceForAccessibilityWithOptions;
+
   test('a screen reader hears each change once, and no ticks', async () => {
     await openNight(2);
     await reopenAt('21:45');
-    AccessibilityInfo.announceForAccessibility.mockClear();
+    spoken.mockClear();
     for (let minutes = 0; minutes < 10; minutes++) await letTimePass(MINUTE);
-    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Fits now']]);
+    expect(spoken.mock.calls).toEqual([['Fits now', { queue: true }]]);
+  });
+
+  test('a screen reader hears the new signal first, and nothing cuts it off', async () => {
+    await openNight(1);
+    spoken.mockClear();
+    await tap('repeat-drink');
+    expect(spoken.mock.calls).toEqual([
+      ['Wait until 21:50', { queue: true }],
+      ['Beer logged at 20:00', { queue: true }],
+    ]);
   });
 
   test('no timer runs in the background', async () => {

@@ -1,7 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { TYPE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { announce } from '@/lib/device/announce';
 import type { ColorName } from '@/types/theme';
 
 interface Props extends TextProps {
@@ -36,8 +37,7 @@ export function Text({
 
 /** Text that a screen reader speaks when it appears and each time that it changes. */
 export function SpokenText(props: Props & { children: string }): ReactElement {
-  // Phones need telling. In a browser this call does nothing, and the role does the work.
-  useEffect(() => AccessibilityInfo.announceForAccessibility(props.children), [props.children]);
+  useEffect(() => announce(props.children), [props.children]);
   return <Text role="status" {...props} />;
 }
 
