@@ -10,9 +10,10 @@ interface Saver {
   problem: string | undefined;
 }
 
-export function useSave(): Saver {
+/** A failure is forgotten once `subject` changes, so that it cannot be read as a later save's. */
+export function useSave(subject?: unknown): Saver {
   const saving = useRef(false);
-  const [problem, setProblem] = useState<string>();
+  const [problem, setProblem] = useState<{ text: string; subject: unknown }>();
 
   async function save(action: () => Promise<Outcome>, onSaved?: () => void): Promise<void> {
     if (saving.current) return;
@@ -22,12 +23,12 @@ export function useSave(): Saver {
     saving.current = false;
     if (failure) {
       haptics.failed();
-      setProblem(FAILURES[failure]);
+      setProblem({ text: FAILURES[failure], subject });
     } else {
       haptics.saved();
       onSaved?.();
     }
   }
 
-  return { save, problem };
+  return { save, problem: problem?.subject === subject ? problem?.text : undefined };
 }

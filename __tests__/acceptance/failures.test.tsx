@@ -89,6 +89,15 @@ test('after two failed saves, the retry stores exactly one drink', async () => {
   expect(world.file.rows().drinks).toMatchObject([{ name: 'Cider' }]);
 });
 
+test('a failed repeat is not still reported after the drink is logged another way', async () => {
+  const world = await night();
+  world.file.failWhen = (sql) => sql === 'COMMIT';
+  await tap('repeat-drink');
+  world.file.failWhen = null;
+  await tap('add-drink', 'tile-beer');
+  expect(screen.queryByText(MESSAGE)).toBeNull();
+});
+
 test('History says when it cannot be read, and does not look empty', async () => {
   const world = await pastNight();
   world.file.failWhen = () => true;

@@ -24,7 +24,7 @@ interface Props {
 export function LogButtons({ forecast, onAdd }: Props): ReactElement {
   const { colors } = useTheme();
   const { addDrink } = useActions();
-  const { save, problem } = useSave();
+  const { save, problem } = useSave(forecast.night);
   const shield = useTapShield();
   const overMax = useOverMax(forecast);
   const last = forecast.drinks.at(0);
