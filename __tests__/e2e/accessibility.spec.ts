@@ -74,14 +74,15 @@ test.describe('at 320 wide', () => {
     await expect(app.text('Estimate only. Never drive.')).toBeInViewport({ ratio: 0.99 });
   });
 
-  test('field report 19: in the room that a keyboard leaves, the field, its error and Save are reachable', async ({
+  test('field report 19: in the room that a keyboard leaves, the field, its error and Save are in view', async ({
     app,
     page,
   }) => {
     await app.openNight();
-    await app.typeDrink('', '330', '120');
+    await app.typeDrink('', '330', '12');
     await page.setViewportSize({ width: 320, height: 350 });
-    await page.getByRole('alert').scrollIntoViewIfNeeded();
+    await expect(app.get('drink-abv')).toBeInViewport({ ratio: 0.95 });
+    await page.keyboard.type('0');
     for (const part of [app.get('drink-abv'), page.getByRole('alert'), app.get('drink-save')]) {
       await expect(part).toBeInViewport({ ratio: 0.95 });
     }

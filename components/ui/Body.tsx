@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { FormScroll } from './FormScroll';
 import { Problem } from './Note';
 
 export interface BodyProps {
@@ -16,14 +17,7 @@ export function Body({ footer, problem, children }: BodyProps): ReactElement {
   const { colors } = useTheme();
   return (
     <>
-      <ScrollView
-        // Without a control inside, only this lets a keyboard scroll it.
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        {children}
-      </ScrollView>
+      <FormScroll style={styles.content}>{children}</FormScroll>
       {footer && (
         <View style={[styles.footer, { borderColor: colors.divider }]}>
           <Problem>{problem}</Problem>

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { COMMON } from '@/constants/wording/common';
 import { useTheme } from '@/hooks/useTheme';
 import { Button } from './Button';
 import { Card } from './Card';
+import { FormScroll } from './FormScroll';
 import { Problem } from './Note';
 import { OverlayHost, OverlayLayer } from './Overlay';
 import { Text } from './Text';
@@ -31,7 +32,7 @@ export function Dialog(props: Props): ReactElement {
           <View
             style={[styles.strip, { backgroundColor: destructive ? colors.danger : colors.accent }]}
           />
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <FormScroll style={styles.content}>
             <Text role="heading" aria-level={1} variant="title">
               {title}
             </Text>
@@ -55,7 +56,7 @@ export function Dialog(props: Props): ReactElement {
                 style={styles.button}
               />
             </View>
-          </ScrollView>
+          </FormScroll>
         </Card>
       </OverlayLayer>
     </OverlayHost>

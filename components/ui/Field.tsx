@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { RADIUS, SPACE, TYPE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { KeptInView } from './FormScroll';
 import { SpokenText, Text } from './Text';
 
 export interface FieldFrameProps {
@@ -14,13 +15,20 @@ export interface FieldFrameProps {
   beside?: ReactNode;
 }
 
+interface FrameProps extends FieldFrameProps {
+  inUse: boolean;
+  /** Under it all: a picker. */
+  below?: ReactNode;
+  children: ReactNode;
+}
+
 /** A label over a filled box, with the hint or the error beneath. */
-export function FieldFrame(props: FieldFrameProps & { children: ReactNode }): ReactElement {
-  const { label, hint, error, matched, beside, children } = props;
+export function FieldFrame(props: FrameProps): ReactElement {
+  const { label, hint, error, matched, beside, inUse, below, children } = props;
   const { colors } = useTheme();
   const borderColor = error ? colors.danger : matched ? colors.success : colors.outline;
   return (
-    <View style={styles.field}>
+    <KeptInView when={inUse} style={styles.field}>
       <Text variant="label" tone="faint">
         {label}
       </Text>
@@ -39,7 +47,8 @@ export function FieldFrame(props: FieldFrameProps & { children: ReactNode }): Re
           </Text>
         )
       )}
-    </View>
+      {below}
+    </KeptInView>
   );
 }
 
@@ -52,11 +61,13 @@ export function Field({
   matched,
   beside,
   suffix,
+  onBlur,
   ...input
 }: Props): ReactElement {
   const { colors, scheme } = useTheme();
+  const [inUse, setInUse] = useState(false);
   return (
-    <FieldFrame {...{ label, hint, error, matched, beside }}>
+    <FieldFrame {...{ label, hint, error, matched, beside, inUse }}>
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
@@ -64,10 +75,17 @@ export function Field({
         // What is typed here is private: keep it from autofill and the keyboard's suggestions.
         autoComplete="off"
         autoCorrect={false}
+        // Also gives iOS's number pad a Done button, which it otherwise lacks.
+        enterKeyHint="done"
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.faint}
         style={[styles.input, { color: colors.text }]}
+        onFocus={() => setInUse(true)}
+        onBlur={(event) => {
+          setInUse(false);
+          onBlur?.(event);
+        }}
         {...input}
       />
       {suffix && (

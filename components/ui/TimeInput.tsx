@@ -33,29 +33,28 @@ export function TimeInput({
     else setWheelShown(!wheelShown);
   }
 
+  const wheel = wheelShown && (
+    <DateTimePicker
+      {...picker}
+      display="spinner"
+      themeVariant={scheme}
+      // iOS takes 12 or 24 hours from the locale alone.
+      locale={clock24 ? 'en-GB' : 'en-US'}
+    />
+  );
+
   return (
-    <>
-      <FieldFrame {...frame}>
-        <Tappable
-          testID={testID}
-          aria-label={`${frame.label}, ${shown}`}
-          onPress={open}
-          style={styles.box}
-        >
-          <Text variant="strong">{shown}</Text>
-          <Icon name="schedule" />
-        </Tappable>
-      </FieldFrame>
-      {wheelShown && (
-        <DateTimePicker
-          {...picker}
-          display="spinner"
-          themeVariant={scheme}
-          // iOS takes 12 or 24 hours from the locale alone.
-          locale={clock24 ? 'en-GB' : 'en-US'}
-        />
-      )}
-    </>
+    <FieldFrame {...frame} inUse={wheelShown} below={wheel}>
+      <Tappable
+        testID={testID}
+        aria-label={`${frame.label}, ${shown}`}
+        onPress={open}
+        style={styles.box}
+      >
+        <Text variant="strong">{shown}</Text>
+        <Icon name="schedule" />
+      </Tappable>
+    </FieldFrame>
   );
 }
 
