@@ -9,7 +9,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { exceeds } from '@/lib/estimate';
 import { toMs } from '@/lib/format/instants';
 import { formatDay, formatDuration } from '@/lib/format/times';
-import { raisedMaximum } from '@/lib/night/ending';
 import type { Forecast } from '@/lib/night/forecast';
 import { totalGrams } from '@/lib/night/servings';
 import type { EndedNight, IsoTime } from '@/types/records';
@@ -19,32 +18,23 @@ interface Props {
   forecast: Forecast;
 }
 
-export function NightFacts({
-  night,
-  forecast: { drinks, estimate, carriedPct },
-}: Props): ReactElement {
+export function NightFacts({ night, forecast }: Props): ReactElement {
+  const { drinks, estimate, carriedPct } = forecast;
+  const { maxBacPct, firstMaxBacPct, maxRaisedAt } = night;
   const format = useFormat();
   const when = (time: IsoTime): string => `${formatDay(toMs(time))}, ${format.time(toMs(time))}`;
-  const { minutesAboveMax } = estimate;
+  const aboveMs = estimate.minutesAboveMax * MINUTE_MS;
   return (
     <>
       <Facts
+        testID="night-facts"
         of={[
           [HISTORY.alcohol, format.alcohol(totalGrams(drinks))],
           exceeds(carriedPct, 0) && [HISTORY.carried, format.bac(carriedPct, 0)],
-          [HISTORY.maximum, format.bac(night.maxBacPct)],
-          raisedMaximum(night) &&
-            night.maxRaisedAt !== null && [
-              HISTORY.raised,
-              HISTORY.raisedFrom(
-                format.bac(night.firstMaxBacPct),
-                format.time(toMs(night.maxRaisedAt)),
-              ),
-            ],
-          [
-            HISTORY.timeAbove,
-            minutesAboveMax > 0 ? formatDuration(minutesAboveMax * MINUTE_MS) : HISTORY.none,
-          ],
+          [HISTORY.maximum, format.bac(maxBacPct)],
+          firstMaxBacPct !== maxBacPct && [HISTORY.firstMaximum, format.bac(firstMaxBacPct)],
+          maxRaisedAt !== null && [HISTORY.raised, HISTORY.at(format.time(toMs(maxRaisedAt)))],
+          [HISTORY.timeAbove, aboveMs > 0 ? formatDuration(aboveMs) : HISTORY.none],
         ]}
       />
       <Facts

@@ -45,7 +45,3 @@ export function correctedPeaks(logs: readonly NightLog[], startAt: string): Nigh
 export function keptMaximum(night: EndedNight): boolean {
   return !exceeds(night.peakBacPct, night.maxBacPct);
 }
-
-export function raisedMaximum(night: EndedNight): boolean {
-  return night.maxBacPct > night.firstMaxBacPct;
-}
