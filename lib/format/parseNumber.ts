@@ -6,11 +6,13 @@ export type NumberProblem =
 
 const NUMBER_THEN_REST = /^([+-]?[\d.,]*)(.*)$/;
 const SPACED_THOUSANDS = /^([1-9]\d{0,2})[ '’](\d{3})(?!\d)/;
+// In "1,250.5" and "1.250,5", the second mark settles what the first one means.
+const SETTLED_THOUSANDS = /^([1-9]\d{0,2})(?:,(?=\d{3}\.\d)|\.(?=\d{3},\d))/;
 const MARKED_THOUSANDS = /^\+?[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** Reads a number as people type it, in `unit`. Every character is either used or objected to. */
 export function parseNumber(text: string, unit: Unit): Parsed<number, NumberProblem> {
-  const plain = plainText(text).replace(SPACED_THOUSANDS, '$1$2');
+  const plain = plainText(text).replace(SPACED_THOUSANDS, '$1$2').replace(SETTLED_THOUSANDS, '$1');
   if (plain === '') return { problem: 'empty' };
 
   const [, digits = '', rest = ''] = NUMBER_THEN_REST.exec(plain) ?? [];
