@@ -16,8 +16,7 @@ import type { ScreenProps } from './routes';
 
 export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElement {
   const { loadMoreHistory, openNight } = useActions();
-  const history = useAppState((state) => state.history);
-  const items = historyItems(history?.summaries ?? []);
+  const { summaries, olderThan } = useAppState((state) => state.history);
   const [failed, setFailed] = useState(false);
 
   function loadMore(): void {
@@ -30,23 +29,23 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
     if (!failure) navigation.navigate('Night');
   }
 
-  // Also when every loaded night has been deleted and older ones remain.
-  const needsPage = items.length === 0 && history?.olderThan !== null;
+  // Every loaded night has been deleted, and older ones may remain.
+  const needsPage = summaries.length === 0 && olderThan !== null;
   const loadPage = useEffectEvent(loadMore);
   useEffect(() => {
     if (needsPage) loadPage();
-  }, [needsPage, history]);
+  }, [needsPage]);
 
   return (
     <Screen>
       <FlatList
         testID="history"
-        data={items}
+        data={historyItems(summaries)}
         keyExtractor={({ night }) => night.id}
         renderItem={({ item }) => <HistoryRow item={item} onOpen={open} />}
         initialNumToRender={5}
-        windowSize={5}
-        onEndReached={history?.olderThan ? loadMore : undefined}
+        windowSize={3}
+        onEndReached={olderThan ? loadMore : undefined}
         contentContainerStyle={styles.content}
         ListHeaderComponent={<ScreenTitle icon="history" title={TABS.History} />}
         ListEmptyComponent={

@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { Root } from '@/app/root';
 import { createMemoryStorage } from '@/lib/storage/memoryStorage';
@@ -98,14 +98,16 @@ test('a failed repeat is not still reported after the drink is logged another wa
   expect(screen.queryByText(MESSAGE)).toBeNull();
 });
 
-test('History says when it cannot be read, and does not look empty', async () => {
-  const world = await pastNight();
-  world.file.failWhen = () => true;
+test('History says when older nights cannot be read, and Retry reads them', async () => {
+  const world = await openApp((seeded) => seeded.longHistory());
   await tap('tab-history');
-  expect(screen.queryByText('Your past nights appear here.')).toBeNull();
+  world.file.failWhen = () => true;
+  fireEvent(get('history'), 'endReached');
+  await settle();
+  expectShown('Couldn’t read your history.');
   world.file.failWhen = null;
   await tap('retry');
-  expect(all('history-row')).toHaveLength(1);
+  expect(world.state.history.summaries).toHaveLength(50);
 });
 
 test('an unreadable database is not a first run, and Retry opens it', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getCalendars, getLocales } from 'expo-localization';
 import {
   all,
@@ -12,6 +12,7 @@ import {
   openNight,
   pickTime,
   reopenAt,
+  settle,
   tap,
 } from '../helpers/screens';
 
@@ -68,6 +69,16 @@ test('three beers and End night at once is 0.075 % and exceeded', async () => {
   expectText('night-peak', '0.075 %', '20:30');
   for (const fact of ['39.1 g · 2.8 standard drinks', '1 h 48 min', '70 kg · Male'])
     expectShown(fact);
+});
+
+test('once every listed night is deleted, older ones take their place', async () => {
+  const world = await openApp((seeded) => seeded.longHistory(39));
+  await tap('tab-history');
+  for (const { night } of world.state.history.summaries) {
+    await act(() => world.actions.deleteNight(night));
+  }
+  await settle();
+  expectText('history-row', 'Mon 30 Nov');
 });
 
 test('a new weight leaves a past chart and peak as they were, even after a rename', async () => {

@@ -2,7 +2,7 @@ import { createSqliteStorage } from '@/lib/storage/sqliteStorage';
 import { createAppStore } from '@/lib/store';
 import { selectNowMs } from '@/lib/store/state';
 import { forecastNight } from '@/lib/night/forecast';
-import { at, BEER, MAN, OPEN_PLAN } from './samples';
+import { at, BEER, HOUR, MAN, OPEN_PLAN } from './samples';
 import { createSqlFile } from './sqlFile';
 
 async function stored(action) {
@@ -64,6 +64,12 @@ export async function createWorld({ profile = {}, bytes = undefined } = {}) {
       await world.drink(beers);
       await world.end();
       return world.night;
+    },
+    /** A night a day up to yesterday, of which only the first page is loaded. */
+    async longHistory(days = 50) {
+      for (let day = days; day > 0; day--) await world.pastNight(at('20:00') - day * 24 * HOUR, 0);
+      await world.restart();
+      return world;
     },
   };
 

@@ -12,7 +12,6 @@ async function busyWorld() {
   await world.setClock('20:00');
   await world.plan();
   await world.actions.addDrink(world.night, { ...IPA, atMs: null }, 'ml');
-  await world.actions.loadMoreHistory();
   await world.actions.openNight(past(world).night);
   return world;
 }
@@ -44,7 +43,7 @@ const CASES = {
   deleteDrink: [(w) => [past(w).night, past(w).drinks[0].id], -1],
   undo: [() => [], -2],
   removePreset: [(w) => [w.state.presets[0].id], -1],
-  loadMoreHistory: [() => [], 0, after((w) => w.restart())],
+  loadMoreHistory: [() => [], 0, () => createWorld().then((w) => w.longHistory())],
   openNight: [(w) => [w.state.recent[2].night], 0],
 };
 

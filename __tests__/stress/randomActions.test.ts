@@ -23,7 +23,7 @@ function pickMove(world, random) {
   });
   const log = random.chance(0.6) ? recent.at(-1) : random.pick([...recent, ...opened]);
   const drink = log && random.pick(log.drinks);
-  const listed = random.pick(history?.summaries ?? [])?.night;
+  const listed = random.pick(history.summaries)?.night;
 
   if (!profile) return ['createProfile', MAN];
   if (random.chance(0.002)) return ['deleteAllData'];
@@ -109,7 +109,7 @@ async function checkReload(world) {
   const fresh = world.newStore();
   await fresh.actions.open();
   if (held.opened.length > 0) await fresh.actions.openNight(held.opened.at(-1).night);
-  while (held.history && fresh.getState().history?.olderThan !== null)
+  while (fresh.getState().history.olderThan !== null)
     expect(await fresh.actions.loadMoreHistory()).toBeNull();
 
   const { profile, presets, notices, recent, opened, history } = fresh.getState();
@@ -117,8 +117,8 @@ async function checkReload(world) {
     ...{ phase: 'ready', history: null, undoable: null, clockMs: 0 },
     ...{ profile, presets, notices, recent, opened },
   });
-  expect(held.history?.summaries).toEqual(
-    history?.summaries.filter(({ night }) => night.startAt >= (held.history.olderThan ?? '')),
+  expect(held.history.summaries).toEqual(
+    history.summaries.filter(({ night }) => night.startAt >= (held.history.olderThan ?? '')),
   );
 }
 

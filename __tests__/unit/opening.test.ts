@@ -23,7 +23,6 @@ describe.each(MIGRATIONS.map((_, index) => index + 1))('a database from schema %
 
   test('opens whole, and can be written to', async () => {
     const world = await openDump(version);
-    await world.actions.loadMoreHistory();
     expect(world.state).toMatchObject({
       phase: 'ready',
       profile: {
@@ -107,7 +106,6 @@ test('after Delete all data, no drink name is in the file or in memory', async (
     );
   }
   await world.end();
-  await world.actions.loadMoreHistory();
   await world.actions.openNight(world.night);
   await world.actions.deleteDrink(world.night, world.drinks[0].id);
   expect(Buffer.from(world.file.bytes()).includes('Telltale')).toBe(true);

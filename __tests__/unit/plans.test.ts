@@ -269,8 +269,9 @@ describe('alcohol carries from night to night', () => {
 test('History loads whole months, page by page', async () => {
   for (let day = 0; day < 75; day++)
     await world.pastNight(at('20:00') + day * 24 * HOUR + MINUTE, 0);
-  const counts = [];
-  while (world.state.history?.olderThan !== null) {
+  await world.restart();
+  const counts = [world.state.history.summaries.length];
+  while (world.state.history.olderThan !== null) {
     await world.actions.loadMoreHistory();
     counts.push(world.state.history.summaries.length);
   }

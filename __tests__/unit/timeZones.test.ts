@@ -93,7 +93,6 @@ test('a night is dated, and counted in a month, by its local start', async () =>
   await world.pastNight(Date.parse('2027-01-20T03:00Z'), 1);
   await world.pastNight(Date.parse('2027-02-01T03:00Z'), 3);
   await world.pastNight(Date.parse('2027-02-02T03:00Z'), 1);
-  await world.actions.loadMoreHistory();
   const rows = historyItems(world.state.history.summaries);
   expect(
     rows.map(

@@ -32,7 +32,7 @@ export function reflect(
   return {
     recent: remaining(state.recent),
     opened: state.opened.at(-1)?.night.id === removedId ? [] : remaining(state.opened),
-    history: state.history && inHistory(state.history, changed, removedId),
+    history: inHistory(state.history, changed, removedId),
     notices: notices
       .filter(({ autoEndNotice }) => autoEndNotice === 'pending')
       .sort((a, b) => (a.startAt > b.startAt ? 1 : -1)),

@@ -27,8 +27,7 @@ export interface AppState extends Essentials {
   recent: NightLog[];
   /** The same for the night that is open in History. */
   opened: NightLog[];
-  /** Null until History first asks for it. */
-  history: History | null;
+  history: History;
   undoable: Undoable | null;
 }
 
@@ -38,7 +37,7 @@ export const NO_DATA = {
   notices: [],
   recent: [],
   opened: [],
-  history: null,
+  history: { summaries: [], olderThan: null },
   undoable: null,
 } satisfies Partial<AppState>;
 
