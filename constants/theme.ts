@@ -56,7 +56,7 @@ export const THEMES: Record<Scheme, Theme> = {
       faint: '#AEAEB2',
       accent: '#7C8CFF',
       onAccent: '#0A0A0A',
-      accentFill: '#282939',
+      accentFill: '#272A4A',
       disabled: '#3A3A3C',
       danger: '#FF6F66',
       onDanger: '#0A0A0A',
@@ -86,7 +86,8 @@ export const RADIUS = {
 } as const;
 
 export const TYPE = {
-  number: { fontSize: 40, fontWeight: '900', letterSpacing: -1 },
+  number: { fontSize: 36, fontWeight: '900', letterSpacing: -1 },
+  signal: { fontSize: 34, fontWeight: '900', letterSpacing: -1 },
   headline: { fontSize: 28, fontWeight: '900', letterSpacing: -0.5 },
   title: { fontSize: 24, fontWeight: '800', letterSpacing: -0.5 },
   strong: { fontSize: 17, fontWeight: '700' },
@@ -95,6 +96,9 @@ export const TYPE = {
   caption: { fontSize: 13, fontWeight: '500' },
   label: { fontSize: 12, fontWeight: '700', letterSpacing: 1, textTransform: 'uppercase' },
 } as const;
+
+/** Text doubles with the phone's setting, up to this. Larger headings would fill a small phone. */
+export const LARGEST_TEXT = 36;
 
 /** The smallest side of anything that can be tapped. */
 export const TARGET = 48;

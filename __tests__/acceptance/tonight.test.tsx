@@ -224,13 +224,20 @@ describe('plans', () => {
     await tap('confirm', 'end-night', 'confirm', 'tab-history');
     expectText('history-row', 'Kept max (raised)');
     await tap('history-row');
-    expectShown('from 0.050 % at 21:00');
+    expectText('night-facts', 'Maximum0.055 %', 'First maximum0.050 %', 'Raisedat 21:00');
+  });
+
+  test('History notes a raise that was taken back, too', async () => {
+    await openNight();
+    await tap('plan-edit', 'plan-max-up', 'plan-save', 'confirm');
+    await tap('plan-edit', 'plan-max-down', 'plan-save', 'end-night', 'confirm', 'tab-history');
+    expectText('history-row', '(raised)');
   });
 
   test('once the end has passed, Tonight offers End night and logging stays open', async () => {
     await openNight(1, { plannedEndMs: at('21:00') });
     await reopenAt('21:01');
-    expectText('notice', 'planned end has passed', 'End night');
+    expectText('notice', 'Past your planned end', 'End night');
     await tap('repeat-drink');
     expect(all('drink-row')).toHaveLength(2);
   });

@@ -1,3 +1,4 @@
+import { LARGEST_TEXT } from '@/constants/theme';
 import { at, HOUR, IPA, LARGEST, MINUTE, SHOT } from '../helpers/samples';
 import { createWorld } from '../helpers/world';
 import { putDatabase } from './browserFiles';
@@ -196,7 +197,7 @@ export async function inEveryLook(page, visit) {
 
 /** Doubles all text as a phone's largest setting does, within the app's own limits for it. */
 export async function enlargeText(page) {
-  await page.evaluate(() => {
+  await page.evaluate((largest) => {
     const texts = [...document.querySelectorAll('[dir=auto], input')].filter(
       (node) => !node.closest('[aria-hidden=true]'),
     );
@@ -205,10 +206,13 @@ export async function enlargeText(page) {
     );
     texts.forEach((node, index) => {
       const [fontSize, lineHeight] = sizes[index];
-      const scale = fontSize > 20 || node.closest('[role=tab]') ? 1.5 : 2;
+      const pinned = node.closest(
+        '[role=tab], [data-testid=repeat-drink], [data-testid=undo-text]',
+      );
+      const scale = Math.min(pinned ? 1.5 : 2, largest / fontSize);
       node.style.fontSize = `${fontSize * scale}px`;
       if (lineHeight) node.style.lineHeight = `${lineHeight * scale}px`;
     });
-  });
+  }, LARGEST_TEXT);
   await page.waitForTimeout(200);
 }

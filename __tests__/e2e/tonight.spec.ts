@@ -1,4 +1,4 @@
-import { at, HOUR, IPA } from '../helpers/samples';
+import { at, IPA } from '../helpers/samples';
 import { expect, test } from './driver';
 import { stage } from './scenes';
 
@@ -32,6 +32,14 @@ for (const [name, [color, ...words]] of Object.entries(SIGNALS)) {
     await expect(app.text('Estimate only. Never drive.')).toBeInViewport({ ratio: 0.99 });
   });
 }
+
+test('a new signal is brought into view, however far the list was scrolled', async ({ app }) => {
+  await app.openNight(8);
+  await app.get('end-night').scrollIntoViewIfNeeded();
+  await expect(app.get('signal-headline')).not.toBeInViewport();
+  await app.tap('repeat-drink');
+  await expect(app.get('signal')).toBeInViewport({ ratio: 0.99 });
+});
 
 test.describe('taps, counted from Tonight', () => {
   test.beforeEach(({ app }) =>
@@ -179,9 +187,7 @@ test.describe('on a touch screen', () => {
 });
 
 test('History draws only the rows in view, and reaches the oldest night', async ({ app, page }) => {
-  await app.openWith(async (world) => {
-    for (let day = 200; day > 0; day--) await world.pastNight(at('20:00') - day * 24 * HOUR, 0);
-  });
+  await app.openWith((world) => world.longHistory(200));
   await app.tap('tab-history');
   await page.mouse.move(195, 400);
   await expect(async () => {

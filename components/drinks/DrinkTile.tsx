@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -20,15 +20,19 @@ interface Props {
   testID: string;
 }
 
+/** Two to a line on any phone, and one once the text is much enlarged. */
+const NARROWEST_TILE = 136;
+
 export function DrinkTile({ serving, overMax, onPress, testID }: Props): ReactElement {
   const { colors } = useTheme();
   const format = useFormat();
+  const flexBasis = NARROWEST_TILE * Math.max(1, useWindowDimensions().fontScale);
   const grams = gramsOf(serving);
   return (
     <Tappable
       testID={testID}
       onPress={onPress}
-      style={[styles.tile, { backgroundColor: colors.fill }]}
+      style={[styles.tile, { flexBasis, backgroundColor: colors.fill }]}
     >
       <View style={styles.name}>
         <Icon name={servingIcon(serving)} size={26} />
@@ -55,7 +59,6 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: '40%',
     gap: 2,
     padding: 10,
     borderRadius: RADIUS.button,

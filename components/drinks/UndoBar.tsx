@@ -36,6 +36,7 @@ function Offer({ text }: { text: string }): ReactNode {
     <Card fill="accentFill" style={styles.bar}>
       <View style={styles.words}>
         <SpokenText
+          testID="undo-text"
           variant="row"
           tone={problem ? 'danger' : 'text'}
           numberOfLines={2}

@@ -27,13 +27,15 @@ export function WhenChoice({ range, active, agoMs, onChange }: Props): ReactElem
     disabled: range.max - offsetMs < range.min,
     testID: `ago-${offsetMs / MINUTE_MS}`,
   }));
-  const someTooEarly = active && earlier.some(({ disabled }) => disabled);
+
+  function hint(): string | undefined {
+    if (!active) return DRINKS.endedAt(format.time(range.max));
+    const someTooEarly = earlier.some(({ disabled }) => disabled);
+    return someTooEarly ? DRINKS.beforeStart(format.time(range.min)) : undefined;
+  }
 
   return (
-    <Section
-      title={DRINKS.when}
-      hint={someTooEarly ? DRINKS.beforeStart(format.time(range.min)) : undefined}
-    >
+    <Section title={DRINKS.when} hint={hint()}>
       <Choice
         label={DRINKS.when}
         options={[{ value: 0, label: active ? COMMON.now : DRINKS.atEnd }, ...earlier]}

@@ -15,6 +15,7 @@ import { TABS } from '@/constants/wording/common';
 import { TONIGHT } from '@/constants/wording/tonight';
 import { useForecast } from '@/hooks/useForecast';
 import { plannedEndMsOf } from '@/lib/night/clock';
+import { awaitedFitMs } from '@/lib/night/forecast';
 import type { ActiveNight, NightLog } from '@/types/records';
 import { Dock } from './Dock';
 import { EndNightDialog } from './EndNightDialog';
@@ -35,7 +36,8 @@ export function ActiveTonight({ recent, log }: Props): ReactElement {
   const [drinkTarget, setDrinkTarget] = useState<DrinkTarget>(null);
   const close = (): void => setOverlay(null);
 
-  const endPassed = forecast.estimate.nowMs > (plannedEndMsOf(log.night) ?? Infinity);
+  const { nowMs, reason } = forecast.estimate;
+  const endPassed = nowMs > (plannedEndMsOf(log.night) ?? Infinity);
   const endButton = (
     <Button
       small
@@ -58,10 +60,10 @@ export function ActiveTonight({ recent, log }: Props): ReactElement {
 
   return (
     <>
-      <ScreenScroll>
+      <ScreenScroll backToTopOn={`${reason} ${awaitedFitMs(forecast.estimate)}`}>
         <ScreenTitle icon="nightlight" title={TABS.Tonight} action={planButton} />
         <SignalCard forecast={forecast} onExplain={() => setOverlay('explainer')} />
-        {endPassed && <Notice text={TONIGHT.endPassed}>{endButton}</Notice>}
+        {endPassed && <Notice text={TONIGHT.endPassed} action={endButton} />}
         <Notices />
         <Card style={styles.chart}>
           <ProjectionChart forecast={unhurried} />

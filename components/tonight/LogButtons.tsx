@@ -52,12 +52,7 @@ export function LogButtons({ forecast, onAdd }: Props): ReactElement {
               <Text variant="row" tone="onGround" numberOfLines={1} maxFontSizeMultiplier={1.5}>
                 {DRINKS.repeat(last.name)}
               </Text>
-              <Text
-                variant="caption"
-                tone="onGroundFaint"
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.5}
-              >
+              <Text variant="caption" tone="onGroundFaint" maxFontSizeMultiplier={1.5}>
                 {peak ? DRINKS.passesMax : formatGrams(last.gramsAlcohol)}
               </Text>
             </View>

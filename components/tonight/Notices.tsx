@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Note, Problem } from '@/components/ui/Note';
@@ -12,11 +12,20 @@ import { formatDay, formatDate } from '@/lib/format/times';
 import { startMsOf } from '@/lib/night/clock';
 import type { EndedNight } from '@/types/records';
 
-export function Notice({ text, children }: { text: string; children?: ReactNode }): ReactElement {
+interface Props {
+  text: string;
+  action?: ReactNode;
+  problem?: string;
+}
+
+export function Notice({ text, action, problem }: Props): ReactElement {
   return (
-    <Card testID="notice" padded style={styles.notice}>
-      <Note spoken>{text}</Note>
-      {children}
+    <Card testID="notice" style={styles.notice}>
+      <View style={styles.words}>
+        <Note spoken>{text}</Note>
+        <Problem>{problem}</Problem>
+      </View>
+      {action && <View style={styles.action}>{action}</View>}
     </Card>
   );
 }
@@ -24,18 +33,17 @@ export function Notice({ text, children }: { text: string; children?: ReactNode 
 function AutoEndNotice({ night }: { night: EndedNight }): ReactElement {
   const { dismissNotice } = useActions();
   const { save, problem } = useSave();
-  return (
-    <Notice text={TONIGHT.autoEnded(formatDay(startMsOf(night)))}>
-      <Problem>{problem}</Problem>
-      <Button
-        small
-        look="quiet"
-        label={TONIGHT.dismiss}
-        testID="notice-dismiss"
-        onPress={() => save(() => dismissNotice(night))}
-      />
-    </Notice>
+  const dismiss = (
+    <Button
+      small
+      look="quiet"
+      label={TONIGHT.dismiss}
+      testID="notice-dismiss"
+      onPress={() => save(() => dismissNotice(night))}
+    />
   );
+  const text = TONIGHT.autoEnded(formatDay(startMsOf(night)));
+  return <Notice text={text} action={dismiss} problem={problem} />;
 }
 
 /** What holds with or without an active night. */
@@ -57,5 +65,15 @@ export function Notices(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  notice: { gap: SPACE.sm, paddingVertical: SPACE.md },
+  notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    padding: SPACE.md,
+    paddingLeft: SPACE.lg,
+  },
+  // The words take nearly all spare room, unless the action wraps onto a line of its own.
+  words: { flexGrow: 100, flexShrink: 1, flexBasis: 200, gap: SPACE.xs },
+  action: { flexGrow: 1 },
 });

@@ -23,11 +23,11 @@ const LOOKS: Record<Guidance['state'], { color: SignalColor; icon: IconName }> =
   above_max: { color: 'red', icon: 'warning' },
 };
 
-export function SignalBand({
-  forecast: { night, estimate },
-}: {
-  forecast: Forecast;
-}): ReactElement {
+/** As many characters as fit on one line in the largest type. */
+const SHORT_HEADLINE = 16;
+
+export function SignalBand({ forecast }: { forecast: Forecast }): ReactElement {
+  const { night, estimate } = forecast;
   const format = useFormat();
   const { standardDrinkGrams } = useProfile();
   const { color, icon } = LOOKS[estimate.guidance.state];
@@ -55,8 +55,12 @@ export function SignalBand({
       ]}
     >
       <View style={styles.headline}>
-        <Icon name={icon} size={32} color={ink} />
-        <SpokenText testID="signal-headline" variant="headline" style={{ color: ink }}>
+        <Icon name={icon} size={34} color={ink} />
+        <SpokenText
+          testID="signal-headline"
+          variant={headline.length > SHORT_HEADLINE ? 'headline' : 'signal'}
+          style={{ color: ink }}
+        >
           {headline}
         </SpokenText>
       </View>
@@ -88,7 +92,7 @@ const styles = StyleSheet.create({
     gap: SPACE.xs,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
-    minHeight: 96,
+    minHeight: 112,
     justifyContent: 'center',
   },
   headline: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },

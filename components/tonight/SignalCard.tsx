@@ -27,15 +27,17 @@ export function SignalCard({ forecast, onExplain }: Props): ReactElement {
       <View style={styles.estimate}>
         <View style={styles.top}>
           <View style={styles.figures}>
-            <View accessible testID="current-bac">
+            <View accessible testID="current-bac" style={styles.figure}>
               <Text variant="caption" tone="faint">{`${SIGNAL.estimated} `}</Text>
-              <Text variant="number" style={styles.number}>
+              <Text variant="headline">
                 {format.bac(estimate.guidance.currentBacPct, night.maxBacPct)}
               </Text>
             </View>
-            <View accessible style={styles.maximum}>
+            <View accessible style={styles.figure}>
               <Text variant="caption" tone="faint">{`${SIGNAL.maximum} `}</Text>
-              <Text variant="strong">{format.bac(night.maxBacPct)}</Text>
+              <Text variant="strong" tone="second" style={styles.maximum}>
+                {format.bac(night.maxBacPct)}
+              </Text>
             </View>
           </View>
           <Button
@@ -64,14 +66,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACE.md,
   },
   top: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  figures: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    columnGap: SPACE.sm,
-  },
-  number: { fontSize: 36 },
-  maximum: { paddingBottom: SPACE.xs },
+  figures: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
+  figure: { flexGrow: 1, justifyContent: 'space-between' },
+  maximum: { marginBottom: 3 },
 });

@@ -20,44 +20,58 @@ interface Props<Value> {
   onChange: (value: Value) => void;
 }
 
+/** Equal boxes on one line, which wrap when large text would otherwise break inside a word. */
 export function Choice<Value>({ label, options, value, onChange }: Props<Value>): ReactElement {
-  const { colors } = useTheme();
+  const share = { minWidth: `${Math.floor(100 / options.length) - 1}%` } as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => {
-        const chosen = option.value === value;
-        const look = chosen
-          ? { borderColor: colors.accent, backgroundColor: colors.accentFill }
-          : { borderColor: colors.fill, backgroundColor: colors.fill };
-        return (
-          <Tappable
-            key={option.label}
-            role="radio"
-            aria-checked={chosen}
-            disabled={option.disabled}
-            testID={option.testID}
+      {options.map((option) => (
+        <View key={option.label} style={[styles.cell, share]}>
+          <OptionBox
+            {...option}
+            chosen={option.value === value}
             onPress={() => onChange(option.value)}
-            style={[styles.option, look, option.disabled && styles.disabled]}
-          >
-            <Text variant="row" tone={chosen ? 'text' : 'second'} centered>
-              {option.label}
-            </Text>
-            {option.caption && (
-              <Text variant="caption" tone="faint" centered>
-                {option.caption}
-              </Text>
-            )}
-          </Tappable>
-        );
-      })}
+          />
+        </View>
+      ))}
     </View>
   );
 }
 
+interface BoxProps extends Option<unknown> {
+  chosen: boolean;
+  onPress: () => void;
+}
+
+function OptionBox({ label, caption, disabled, testID, chosen, onPress }: BoxProps): ReactElement {
+  const { colors } = useTheme();
+  const look = chosen
+    ? { borderColor: colors.accent, backgroundColor: colors.accentFill }
+    : { borderColor: colors.fill, backgroundColor: colors.fill };
+  return (
+    <Tappable
+      role="radio"
+      aria-checked={chosen}
+      {...{ disabled, testID, onPress }}
+      style={[styles.option, look, disabled && styles.disabled]}
+    >
+      <Text variant="row" tone={chosen ? 'text' : 'second'} centered>
+        {label}
+      </Text>
+      {caption && (
+        <Text variant="caption" tone="faint" centered>
+          {caption}
+        </Text>
+      )}
+    </Tappable>
+  );
+}
+
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', gap: SPACE.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.xs },
+  cell: { flexGrow: 1, flexShrink: 1, padding: SPACE.xs },
   option: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     padding: SPACE.xs,

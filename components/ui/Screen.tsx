@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE, TARGET } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
@@ -11,11 +12,24 @@ export function Screen({ children }: { children: ReactNode }): ReactElement {
   return <View style={[styles.screen, { paddingTop: top }]}>{children}</View>;
 }
 
+interface ScrollProps {
+  /** A change of this is news at the top of the screen, which is then scrolled into view. */
+  backToTopOn?: string;
+  children: ReactNode;
+}
+
 /** The scrolling part of a screen. Its title scrolls too, to leave small phones some room. */
-export function ScreenScroll({ children }: { children: ReactNode }): ReactElement {
+export function ScreenScroll({ backToTopOn, children }: ScrollProps): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const animated = !useReducedMotion();
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated });
+  }, [backToTopOn, animated]);
+
   return (
     // A sheet's taps pass through its ancestors, even out of a Modal.
     <ScrollView
+      ref={scroller}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

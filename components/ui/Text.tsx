@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
-import { TYPE } from '@/constants/theme';
+import { LARGEST_TEXT, TYPE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { announce } from '@/lib/device/announce';
 import type { ColorName } from '@/types/theme';
@@ -21,8 +21,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      // Large type is already large: at twice its size, one word would outgrow a small phone.
-      maxFontSizeMultiplier={TYPE[variant].fontSize > 20 ? 1.5 : 2}
+      maxFontSizeMultiplier={Math.min(2, LARGEST_TEXT / TYPE[variant].fontSize)}
       style={[
         styles.text,
         styles[variant],

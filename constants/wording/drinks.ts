@@ -23,6 +23,7 @@ export const DRINKS = {
   earlier: 'earlier',
   beforeStart: (time: string): string =>
     `The night began at ${time}. Edit the plan to go further back.`,
+  endedAt: (time: string): string => `The night ended at ${time}. Custom drink has other times.`,
   otherSizes: 'Other sizes',
   usualSizes: 'Usual sizes',
   recent: 'Recent',

@@ -12,11 +12,11 @@ interface Facts {
 export const SIGNALS = {
   fits: ({ standardDrink }: Facts): [string, string] => [
     'Fits now',
-    `Tested with one standard drink of ${standardDrink}.`,
+    `Tested: one standard drink, ${standardDrink}.`,
   ],
   wait: ({ standardDrink, nextFit }: Facts): [string, string] => [
     `Wait until ${nextFit}`,
-    `A standard drink (${standardDrink}) does not fit yet.`,
+    `Too soon for a standard drink, ${standardDrink}.`,
   ],
   above_max: ({ nextFit }: Facts): [string, string] => [
     'Above your maximum',
@@ -61,7 +61,7 @@ export const TONIGHT = {
   carried: (bac: string): string => `Began with ${bac} from an earlier night.`,
   clockBehind: (when: string): string =>
     `This phone’s clock is earlier than your last entry. Until it catches up, the app takes ${when} as now.`,
-  endPassed: 'Your planned end has passed. You can still log drinks.',
+  endPassed: 'Past your planned end. Logging stays open.',
   autoEnded: (day: string): string =>
     `Your night of ${day} was ended automatically after 24 hours.`,
   dismiss: 'Dismiss',
