@@ -9,13 +9,13 @@ export default {
   jest: {
     config: {
       ...logic,
-      projects: undefined,
+      projects: [],
       testMatch: ['<rootDir>/__tests__/unit/{estimate,estimateProperties,drinks,plans}.test.ts'],
     },
   },
   ignorePatterns: ['build', 'dist', 'docs'],
   tempDirName: 'build/stryker',
-  reporters: ['clear-text', 'html'],
+  reporters: ['progress', 'clear-text', 'html'],
   clearTextReporter: { logTests: false, reportTests: false },
   htmlReporter: { fileName: 'build/mutation.html' },
   thresholds: { break: 90 },
