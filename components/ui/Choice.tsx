@@ -22,7 +22,8 @@ interface Props<Value> {
 
 /** Equal boxes on one line, which wrap when large text would otherwise break inside a word. */
 export function Choice<Value>({ label, options, value, onChange }: Props<Value>): ReactElement {
-  const share = { minWidth: `${Math.floor(100 / options.length) - 1}%` } as const;
+  // Just under the whole line, so that rounding alone never wraps it.
+  const share = { minWidth: `${99.8 / options.length}%` } as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
