@@ -76,6 +76,12 @@ describe('the peaks', () => {
   });
 });
 
+test('a minute exactly on the maximum is not above it', () => {
+  // This reaches 0.050 at 20:25, peaks at 0.060, and is back on 0.050 at 21:10.
+  const drinks = [{ atMs: at('20:00'), grams: 32.13 }];
+  expect(estimateNight(beersAt([], '20:00', { drinks })).minutesAboveMax).toBe(44);
+});
+
 describe('the drawing', () => {
   test('runs from the start to the first zero after the last drink', () => {
     const { curve } = estimateNight(beersAt(['20:15'], '20:15'));
