@@ -2,16 +2,12 @@ import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
-import { enableScreens } from 'react-native-screens';
 import { Root } from '@/app/root';
 import { databaseFile } from '@/lib/device/databaseFile';
 import { createSqliteStorage } from '@/lib/storage/sqliteStorage';
 import { createAppStore } from '@/lib/store';
 
 void preventAutoHideAsync();
-
-// Already so on phones. In a browser it takes hidden tabs out of the keyboard's way.
-enableScreens();
 
 const store = createAppStore({
   storage: createSqliteStorage(databaseFile),

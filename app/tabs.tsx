@@ -1,6 +1,8 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { NavigationContainer } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { NavigationContainer, useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { OUT_OF_REACH } from '@/components/ui/keyboardAccess';
 import { TabBar } from '@/components/ui/TabBar';
 import { TABS } from '@/constants/wording/common';
 import { useTheme } from '@/hooks/useTheme';
@@ -39,6 +41,10 @@ function renderBar({ state, navigation }: BottomTabBarProps): ReactElement {
   );
 }
 
+function Scene({ children }: { children: ReactNode }): ReactElement {
+  return <View style={[StyleSheet.absoluteFill, !useIsFocused() && OUT_OF_REACH]}>{children}</View>;
+}
+
 export function Tabs(): ReactElement {
   const { colors } = useTheme();
   useTick();
@@ -47,6 +53,7 @@ export function Tabs(): ReactElement {
       <Tab.Navigator
         backBehavior="history"
         tabBar={renderBar}
+        screenLayout={({ children }) => <Scene>{children}</Scene>}
         screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.ground } }}
       >
         <Tab.Screen name="Tonight" component={TonightScreen} />

@@ -44,8 +44,7 @@ export function ProjectionChart({ forecast }: { forecast: Forecast }): ReactElem
       accessible
       role="img"
       aria-label={summarise(forecast, format)}
-      // A hidden tab reports no width. Keeping the last one saves a redraw on the way back.
-      onLayout={({ nativeEvent }) => setWidth((last) => nativeEvent.layout.width || last)}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={styles.chart}
     >
       {geometry && <ChartDrawing geometry={geometry} width={width} height={HEIGHT} />}

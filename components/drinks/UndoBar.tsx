@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -22,7 +22,7 @@ function describe({ before, after }: DrinkChange, format: Format): string {
 
 export function UndoBar({ nightId }: { nightId: string }): ReactNode {
   const format = useFormat();
-  const undoable = useAppState(selectUndoable);
+  const undoable = useDeferredValue(useAppState(selectUndoable));
   if (undoable?.night.id !== nightId) return null;
   // Each change gets a new bar, so that it is spoken again and shows no earlier failure.
   return <Offer key={undoable.night.updatedAt} text={describe(undoable, format)} />;

@@ -18,7 +18,7 @@ import { RANGES, STEPS } from '@/lib/night/limits';
 import { isEnded } from '@/lib/night/logs';
 import { DEFAULT_PLAN, planLike, planOf } from '@/lib/night/plan';
 import type { ActiveNight } from '@/types/records';
-import { planFormOf, readPlanForm, type PlanForm } from './planForm';
+import { planFormOf, readPlanForm } from './planForm';
 import { PlanEnd, PlanStart } from './PlanTimes';
 
 interface Props {
@@ -41,7 +41,7 @@ export function PlanSheet({ current, onClose }: Props): ReactElement {
     mode: 'onChange',
   });
   const { isValid } = useFormState({ control: form.control });
-  const plan = readPlanForm(useWatch({ control: form.control, compute: (all: PlanForm) => all }));
+  const plan = useWatch({ control: form.control, compute: readPlanForm });
   const carriedPct = carriedOverPct(earlier, profile, plan.startMs ?? nowMs);
   const lastNight = current ? undefined : earlier.at(-1)?.night;
   const lastPlan = lastNight && planLike(lastNight, nowMs);

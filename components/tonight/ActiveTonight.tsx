@@ -30,7 +30,7 @@ interface Props {
 
 export function ActiveTonight({ recent, log }: Props): ReactElement {
   const forecast = useForecast(recent, log);
-  // The signal is drawn first. The chart, the list and a closing sheet follow a frame later.
+  // The signal is drawn first. Everything else follows a frame later.
   const unhurried = useDeferredValue(forecast);
   const [overlay, setOverlay] = useState<'plan' | 'explainer' | 'end' | null>(null);
   const [drinkTarget, setDrinkTarget] = useState<DrinkTarget>(null);
@@ -76,7 +76,7 @@ export function ActiveTonight({ recent, log }: Props): ReactElement {
 
       <Dock>
         <UndoBar nightId={log.night.id} />
-        <LogButtons forecast={forecast} onAdd={() => setDrinkTarget('new')} />
+        <LogButtons forecast={unhurried} onAdd={() => setDrinkTarget('new')} />
       </Dock>
 
       <DrinkSheet forecast={unhurried} target={drinkTarget} onClose={() => setDrinkTarget(null)} />

@@ -1,6 +1,8 @@
 import type { View } from 'react-native';
 
-// Phones do both of these by themselves. See the web twin.
+// Phones do all of this by themselves. See the web twin.
+
+export const OUT_OF_REACH = {};
 
 export function spaceBarPress(_press: () => void): object {
   return {};
