@@ -73,7 +73,7 @@ export const THEMES: Record<Scheme, Theme> = {
   },
 };
 
-export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
+export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20 } as const;
 
 export const RADIUS = {
   field: 12,

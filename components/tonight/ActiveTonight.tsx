@@ -36,8 +36,8 @@ export function ActiveTonight({ recent, log }: Props): ReactElement {
   const [drinkTarget, setDrinkTarget] = useState<DrinkTarget>(null);
   const close = (): void => setOverlay(null);
 
-  const { nowMs, reason } = forecast.estimate;
-  const endPassed = nowMs > (plannedEndMsOf(log.night) ?? Infinity);
+  const advice = `${unhurried.estimate.reason} ${awaitedFitMs(unhurried.estimate)}`;
+  const endPassed = forecast.estimate.nowMs > (plannedEndMsOf(log.night) ?? Infinity);
   const endButton = (
     <Button
       small
@@ -60,7 +60,7 @@ export function ActiveTonight({ recent, log }: Props): ReactElement {
 
   return (
     <>
-      <ScreenScroll backToTopOn={`${reason} ${awaitedFitMs(forecast.estimate)}`}>
+      <ScreenScroll backToTopOn={advice}>
         <ScreenTitle icon="nightlight" title={TABS.Tonight} action={planButton} />
         <SignalCard forecast={forecast} onExplain={() => setOverlay('explainer')} />
         {endPassed && <Notice text={TONIGHT.endPassed} action={endButton} />}
