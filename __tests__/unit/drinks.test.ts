@@ -27,7 +27,7 @@ describe('servings', () => {
       'cocktail: Cocktail, 21.0',
       'beer-500: Large beer, 19.7',
       'pint: UK pint, 22.4',
-      'beer-12oz: 12 fl oz beer, 14.0',
+      'beer-12oz: 12 oz beer, 14.0',
       'us-pint: US pint, 18.7',
       'large-wine: Large wine, 23.7',
       'double: Double shot, 25.2',

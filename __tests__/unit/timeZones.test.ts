@@ -72,7 +72,7 @@ test('a change of zone mid-night changes how times read, and nothing else', asyn
   setTimeZone('Asia/Kolkata');
   await world.restart();
   expect(world.forecast.estimate).toEqual(estimate);
-  expect(formatTime(Date.parse(estimate.guidance.nextFitAt), false)).toBe('3:20 AM');
+  expect(formatTime(Date.parse(estimate.guidance.nextFitAt), false)).toBe('3:20\u00a0AM');
 });
 
 test('a clock set forward and back again gives the first answer again', async () => {

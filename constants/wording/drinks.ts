@@ -5,7 +5,7 @@ export const SERVING_NAMES = {
   cocktail: 'Cocktail',
   largeBeer: 'Large beer',
   pint: 'UK pint',
-  beer12oz: '12 fl oz beer',
+  beer12oz: '12 oz beer',
   usPint: 'US pint',
   largeWine: 'Large wine',
   double: 'Double shot',

@@ -5,7 +5,8 @@ import { MINUTE_MS } from '@/constants/time';
 import { NEARBY_DAYS } from '@/constants/wording/common';
 
 export function formatTime(ms: number, clock24: boolean): string {
-  return lightFormat(ms, clock24 ? 'HH:mm' : 'h:mm a');
+  // A no-break space, so that "PM" is never alone on a line.
+  return lightFormat(ms, clock24 ? 'HH:mm' : 'h:mm\u00a0a');
 }
 
 export function formatHour(ms: number, clock24: boolean): string {
