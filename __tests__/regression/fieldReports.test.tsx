@@ -207,8 +207,9 @@ test('16. no path holds NaN, with no drinks, no width or a drink too weak to sho
   expect(paths()).toMatch(/^[MLZlh\d .,-]+$/);
   await typeDrink('', '330', '0.5');
   await tap('drink-save');
-  fireEvent(get('chart'), 'layout', { nativeEvent: { layout: { width: 0 } } });
   expect(paths()).toMatch(/^[MLZlh\d .,-]+$/);
+  fireEvent(get('chart'), 'layout', { nativeEvent: { layout: { width: 0 } } });
+  expect(paths()).toBe('');
 });
 
 test('17. Back closes a sheet and saves nothing, but what was typed comes back', async () => {
