@@ -5,7 +5,7 @@ const logic = jestConfig.projects.find(({ displayName }) => displayName === 'log
 export default {
   mutate: ['lib/estimate/**/*.ts', 'lib/night/**/*.ts'],
   testRunner: 'jest',
-  // Only the rules' own suites, so that a mutant is not killed by accident in a slow one.
+  // Only the rules' own suites: the others are too slow to run for each mutant.
   jest: {
     config: {
       ...logic,

@@ -110,6 +110,18 @@ test('History says when older nights cannot be read, and Retry reads them', asyn
   expect(world.state.history.summaries).toHaveLength(50);
 });
 
+test('History does not look empty when all that is left of it cannot be read', async () => {
+  const world = await openApp((seeded) => seeded.longHistory());
+  await tap('tab-history');
+  world.file.failWhen = (sql) => sql.includes('drinkCount');
+  for (const { night } of world.state.history.summaries) {
+    await act(() => world.actions.deleteNight(night));
+  }
+  await settle();
+  expectShown('Couldn’t read your history.');
+  expect(screen.queryByText('Your past nights appear here.')).toBeNull();
+});
+
 test('an unreadable database is not a first run, and Retry opens it', async () => {
   const world = await openApp(async ({ file }) => (file.failWhen = () => true));
   expectShown('Your data can’t be read');

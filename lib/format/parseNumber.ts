@@ -10,7 +10,7 @@ const SPACED_THOUSANDS = /^([1-9]\d{0,2})[ '’](\d{3})(?!\d)/;
 const SETTLED_THOUSANDS = /^([1-9]\d{0,2})(?:,(?=\d{3}\.\d)|\.(?=\d{3},\d))/;
 const MARKED_THOUSANDS = /^\+?[1-9]\d{0,2}[.,]\d{3}$/;
 
-/** Reads a number as people type it, in `unit`. Every character is either used or objected to. */
+/** Reads a number as people type it, in `unit`. Every visible character is used or objected to. */
 export function parseNumber(text: string, unit: Unit): Parsed<number, NumberProblem> {
   const plain = plainText(text).replace(SPACED_THOUSANDS, '$1$2').replace(SETTLED_THOUSANDS, '$1');
   if (plain === '') return { problem: 'empty' };
