@@ -57,6 +57,23 @@ describe('Android', () => {
 });
 
 describe('iOS', () => {
+  test('the app has the scene life cycle, without which iOS 27 does not launch it', () => {
+    expect(read(`${IOS}/Info.plist`)).toMatch(
+      /UIApplicationSceneManifest.*UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/s,
+    );
+    const delegate = read(`${IOS}/AppDelegate.swift`);
+    expect(delegate).toContain('ExpoAppDelegate, ExpoReactNativeFactoryProvider');
+    expect(delegate).not.toContain('startReactNative');
+  });
+
+  test('under scenes, launch still reaches the backup exclusion', () => {
+    const launch = 'application(application, didFinishLaunchingWithOptions: launchOptions)';
+    expect(read(`${IOS}/AppDelegate.swift`)).toContain(`return super.${launch}`);
+    expect(read('node_modules/expo/ios/AppDelegates/ExpoAppDelegate.swift')).toContain(
+      `ExpoAppDelegateSubscriberManager.${launch}`,
+    );
+  });
+
   test('Info.plist has no usage descriptions and shares no files', () => {
     expect(read(`${IOS}/Info.plist`)).not.toMatch(/UsageDescription|UIFileSharingEnabled/);
   });
@@ -74,11 +91,26 @@ describe('iOS', () => {
     const [subscriber] = linked.appDelegateSubscribers;
     const swift = read(join(linked.pods[0].podspecDir, `${subscriber}.swift`));
     expect(swift).toContain(`class ${subscriber}: ExpoAppDelegateSubscriber`);
+    expect(swift).toContain('didFinishLaunchingWithOptions');
     expect(swift).toContain('documentsDirectory.appendingPathComponent("SQLite"');
     expect(read('node_modules/expo-sqlite/ios/SQLiteModule.swift')).toContain(
       'documentDirectory?.appendingPathComponent("SQLite")',
     );
   });
+});
+
+test('the layout stays left-to-right', () => {
+  expect(read(`${IOS}/Info.plist`)).toMatch(/ExpoLocalization_supportsRTL<\/key>\s*<false\/>/);
+  expect(read('android/app/src/main/res/values/strings.xml')).toMatch(
+    /ExpoLocalization_supportsRTL"[^>]*>false</,
+  );
+});
+
+test('the status bar is light from the splash on, since every ground is dark', () => {
+  expect(read(`${IOS}/Info.plist`)).toContain('UIStatusBarStyleLightContent');
+  expect(read('android/app/src/main/res/values/styles.xml')).toContain(
+    'android:windowLightStatusBar">false<',
+  );
 });
 
 test('there is no update service', () => {
