@@ -13,12 +13,14 @@ const LAYERS = [
   'lib/night',
   'lib/estimate',
   'lib/format',
+  'lib/time',
+  'lib/math',
   'constants',
   'types',
 ];
 const SOURCE = ['index.ts', ...LAYERS.map((layer) => `${layer}/**/*.{ts,tsx}`)];
 const PURE = [
-  'lib/{store,storage,night,estimate,format}/**',
+  'lib/{store,storage,night,estimate,format,time,math}/**',
   'constants/**',
   'types/**',
   'components/chart/geometry/**',
@@ -28,6 +30,10 @@ const NETWORK_APIS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource', 'se
 const OFFLINE = 'The app never uses the network.';
 
 const bannedEverywhere = [
+  {
+    selector: 'MemberExpression[property.name=/^[gs]et(FullYear|Month|Date|Day|Hours|Minutes)$/]',
+    message: 'Hermes keeps Date in the zone that the app started in. Use lib/time.',
+  },
   { selector: `Identifier[name=/^(${NETWORK_APIS.join('|')})$/]`, message: OFFLINE },
   { selector: 'ImportSpecifier[imported.name=/^(Linking|Share)$/]', message: OFFLINE },
   { selector: 'Literal[value=/^(https?|wss?):/]', message: OFFLINE },

@@ -4,6 +4,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createElement } from 'react';
 import { Root } from '@/app/root';
 import { databaseFile } from '@/lib/device/databaseFile';
+import { reportBug } from '@/lib/device/reportBug';
 import { createSqliteStorage } from '@/lib/storage/sqliteStorage';
 import { createAppStore } from '@/lib/store';
 
@@ -13,6 +14,7 @@ const store = createAppStore({
   storage: createSqliteStorage(databaseFile),
   now: () => Date.now(),
   newId: randomUUID,
+  onError: reportBug,
 });
 
 registerRootComponent(() => createElement(Root, { store }));

@@ -3,7 +3,7 @@ const shared = {
   modulePathIgnorePatterns: ['<rootDir>/build/'],
   // Global look-ups are slow in Jest's sandbox, and the literal model makes millions.
   sandboxInjectedGlobals: ['Math'],
-  setupFilesAfterEnv: ['<rootDir>/__tests__/helpers/timeZone.ts'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/helpers/setup.ts'],
 };
 
 const screens = (platform) => ({

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import app from '@/app.json';
 import { Statements } from '@/components/safety/Statements';
 import { Button } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
@@ -21,40 +22,37 @@ export function GateScreen({ onPass }: { onPass: () => void }): ReactElement {
     setDeclined(true);
   }
 
+  // Pinned, so that on a small phone the boxes are not hidden below the statements.
+  const footer = (
+    <>
+      <Checkbox label={GATE.age} testID="gate-age" checked={ofAge} onChange={setOfAge} />
+      <Checkbox
+        label={GATE.understand}
+        testID="gate-understand"
+        checked={understands}
+        onChange={setUnderstands}
+      />
+      <Button label={GATE.continue} testID="gate-continue" disabled={!confirmed} onPress={onPass} />
+    </>
+  );
+
   return (
-    <Panel
-      footer={
-        <Button
-          label={GATE.continue}
-          testID="gate-continue"
-          disabled={!confirmed}
-          onPress={onPass}
-        />
-      }
-      problem={declined && !confirmed ? GATE.declined : undefined}
-    >
+    <Panel footer={footer} problem={declined && !confirmed ? GATE.declined : undefined}>
       <View style={styles.opening}>
-        <IconBadge name="shield" size={64} round />
+        <IconBadge name="shield" size={48} round />
         <Text role="heading" aria-level={1} variant="title" centered>
-          {GATE.title}
+          {app.expo.name}
+        </Text>
+        <Text tone="second" centered>
+          {GATE.purpose}
         </Text>
       </View>
       <Statements />
-      <View style={styles.answers}>
-        <Checkbox label={GATE.age} testID="gate-age" checked={ofAge} onChange={setOfAge} />
-        <Checkbox
-          label={GATE.understand}
-          testID="gate-understand"
-          checked={understands}
-          onChange={setUnderstands}
-        />
-        <Button small look="plain" label={GATE.decline} testID="gate-decline" onPress={decline} />
-      </View>
+      <Button small look="plain" label={GATE.decline} testID="gate-decline" onPress={decline} />
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  opening: { alignItems: 'center', gap: SPACE.sm, paddingTop: SPACE.lg },
-  answers: { gap: SPACE.sm },
+  opening: { alignItems: 'center', gap: SPACE.xs, paddingTop: SPACE.md },
 });

@@ -1,70 +1,80 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { AddNightFlow } from '@/components/history/AddNightFlow';
 import { historyItems } from '@/components/history/historyItems';
+import { HistoryOverview } from '@/components/history/HistoryOverview';
 import { HistoryRow } from '@/components/history/HistoryRow';
+import { useHistoryRead } from '@/components/history/useHistoryRead';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Problem } from '@/components/ui/Note';
 import { Screen, ScreenTitle } from '@/components/ui/Screen';
 import { SPACE } from '@/constants/theme';
-import { COMMON, TABS } from '@/constants/wording/common';
+import { TABS } from '@/constants/wording/common';
 import { HISTORY } from '@/constants/wording/history';
+import { PAST_NIGHT } from '@/constants/wording/plan';
 import { useActions, useAppState } from '@/hooks/useAppState';
-import type { EndedNight } from '@/types/records';
+import { useFormat } from '@/hooks/useFormat';
 import type { ScreenProps } from './routes';
 
 export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElement {
   const { loadMoreHistory, openNight } = useActions();
-  const { summaries, olderThan } = useAppState((state) => state.history);
-  const [failed, setFailed] = useState(false);
+  const { read, failure } = useHistoryRead();
+  const { zone } = useFormat();
+  const history = useAppState((state) => state.history);
+  const [adding, setAdding] = useState(false);
 
-  function loadMore(): void {
-    void loadMoreHistory().then((failure) => setFailed(failure !== null));
+  function open(nightId: string): void {
+    read(
+      () => openNight(nightId),
+      () => navigation.navigate('Night'),
+    );
   }
 
-  async function open(night: EndedNight): Promise<void> {
-    const failure = await openNight(night);
-    setFailed(failure !== null);
-    if (!failure) navigation.navigate('Night');
+  function finishAdding(shownOn?: 'Tonight' | 'Night'): void {
+    setAdding(false);
+    if (shownOn === 'Tonight') navigation.navigate('Tonight');
+    if (shownOn === 'Night') navigation.navigate('Night', { editing: true });
   }
 
-  // Every loaded night has been deleted, and older ones may remain.
-  const needsPage = summaries.length === 0 && olderThan !== null;
-  const loadPage = useEffectEvent(loadMore);
-  useEffect(() => {
-    if (needsPage) loadPage();
-  }, [needsPage]);
+  const addButton = (
+    <Button
+      small
+      look="groundPlain"
+      icon="add"
+      label={PAST_NIGHT.add}
+      testID="night-add"
+      onPress={() => setAdding(true)}
+    />
+  );
+  const header = (
+    <>
+      <ScreenTitle icon="history" title={TABS.History} action={addButton} />
+      {history.nights.length > 0 && <HistoryOverview nights={history.nights} onOpen={open} />}
+    </>
+  );
 
   return (
     <Screen>
       <FlatList
         testID="history"
-        data={historyItems(summaries)}
+        data={historyItems(history, zone)}
         keyExtractor={({ night }) => night.id}
         renderItem={({ item }) => <HistoryRow item={item} onOpen={open} />}
-        initialNumToRender={5}
+        initialNumToRender={4}
         windowSize={3}
-        onEndReached={olderThan ? loadMore : undefined}
+        onEndReached={history.wholeFromMs === null ? undefined : () => read(loadMoreHistory)}
         contentContainerStyle={styles.content}
-        ListHeaderComponent={<ScreenTitle icon="history" title={TABS.History} />}
+        ListHeaderComponent={header}
         ListEmptyComponent={
-          needsPage ? null : (
-            <EmptyState icon="history" title={HISTORY.emptyTitle} message={HISTORY.emptyMessage} />
-          )
+          <EmptyState icon="history" title={HISTORY.emptyTitle} message={HISTORY.emptyMessage} />
         }
       />
-      {failed && (
-        <Card padded style={styles.failure}>
-          <Problem>{HISTORY.loadFailed}</Problem>
-          <Button small look="quiet" label={COMMON.retry} testID="retry" onPress={loadMore} />
-        </Card>
-      )}
+      {failure}
+      {adding && <AddNightFlow onClose={finishAdding} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
-  failure: { marginHorizontal: SPACE.lg },
 });

@@ -1,16 +1,34 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { NightDetail } from '@/components/history/NightDetail';
-import { useAppState } from '@/hooks/useAppState';
-import { isEnded } from '@/lib/night/logs';
+import { useAppState, useLogs } from '@/hooks/useAppState';
+import { findLog, isEnded } from '@/lib/night/logs';
 import type { ScreenProps } from './routes';
 
-export function NightScreen({ navigation }: ScreenProps<'Night'>): ReactNode {
-  const opened = useAppState((state) => state.opened);
-  const log = opened.at(-1);
+export function NightScreen(props: ScreenProps<'Night'>): ReactNode {
   // Tab screens stay mounted. This one starts afresh for each night.
-  const focused = useIsFocused();
+  return useIsFocused() && <OpenedNight {...props} />;
+}
+
+function OpenedNight({ navigation, route }: ScreenProps<'Night'>): ReactNode {
+  const nightId = useAppState(({ openedNightId }) => openedNightId) ?? '';
+  const logs = useLogs(nightId);
+  const log = findLog(logs, nightId);
+  const status = log?.night.status;
+
+  // The night has been deleted or resumed.
+  useEffect(() => {
+    if (status !== 'ended') navigation.goBack();
+    if (status === 'active') navigation.navigate('Tonight');
+  }, [status, navigation]);
+
   return (
-    focused && isEnded(log) && <NightDetail logs={opened} log={log} onBack={navigation.goBack} />
+    isEnded(log) && (
+      <NightDetail
+        {...{ logs, log }}
+        opensEditing={Boolean(route.params?.editing)}
+        onBack={navigation.goBack}
+      />
+    )
   );
 }

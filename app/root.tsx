@@ -8,11 +8,12 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@/components/safety/ErrorBoundary';
 import { ICON_FONT } from '@/components/ui/Icon';
-import { TapShieldProvider } from '@/components/ui/TapShield';
+import { TapShield } from '@/components/ui/TapShield';
 import { COLUMN, THEMES } from '@/constants/theme';
 import { StoreContext, useActions, useAppState } from '@/hooks/useAppState';
+import { createFailureStore, FailureContext } from '@/hooks/useSave';
+import { createTapShield, TapShieldContext } from '@/hooks/useTapShield';
 import { ThemeContext } from '@/hooks/useTheme';
-import { zoneSignature } from '@/lib/format/instants';
 import type { AppStore } from '@/lib/store';
 import { GateScreen } from './gate';
 import { ProfileSetupScreen } from './profile-setup';
@@ -27,11 +28,9 @@ function FirstRun(): ReactElement {
 function CurrentScreen(): ReactNode {
   const phase = useAppState((state) => state.phase);
   const hasProfile = useAppState((state) => state.profile !== null);
-  // Times are formatted once and kept, so a new time zone needs new screens.
-  const zone = useAppState((state) => zoneSignature(state.clockMs));
   if (phase === 'loading') return null;
   if (phase !== 'ready') return <TroubleScreen trouble={phase} />;
-  return hasProfile ? <Tabs key={zone} /> : <FirstRun />;
+  return hasProfile ? <Tabs /> : <FirstRun />;
 }
 
 /** Holds the splash until the data and the icons are in. Above the boundary, so a crash lifts it too. */
@@ -47,35 +46,44 @@ function WhenLoaded({ children }: { children: ReactNode }): ReactNode {
   return loaded && children;
 }
 
+function Providers({ store, children }: { store: AppStore; children: ReactNode }): ReactElement {
+  const [failures] = useState(createFailureStore);
+  const [shield] = useState(createTapShield);
+  return (
+    <StoreContext value={store}>
+      <FailureContext value={failures}>
+        <TapShieldContext value={shield}>
+          <SafeAreaProvider>{children}</SafeAreaProvider>
+        </TapShieldContext>
+      </FailureContext>
+    </StoreContext>
+  );
+}
+
 export function Root({ store }: { store: AppStore }): ReactElement {
   const theme = THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];
   const { ground } = theme.colors;
   useEffect(() => void setBackgroundColorAsync(ground), [ground]);
 
   return (
-    <StoreContext value={store}>
-      <ThemeContext value={theme}>
-        <GestureHandlerRootView style={[styles.fill, { backgroundColor: ground }]}>
-          <SafeAreaProvider>
-            {/* The ground is dark in both modes. */}
-            <StatusBar style="light" />
-            <View role="main" style={[styles.fill, COLUMN]}>
-              <TapShieldProvider>
-                <WhenLoaded>
-                  <ErrorBoundary
-                    fallback={(recover) => (
-                      <TroubleScreen trouble="crashed" onRecovered={recover} />
-                    )}
-                  >
-                    <CurrentScreen />
-                  </ErrorBoundary>
-                </WhenLoaded>
-              </TapShieldProvider>
-            </View>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
-      </ThemeContext>
-    </StoreContext>
+    <ThemeContext value={theme}>
+      <GestureHandlerRootView style={[styles.fill, { backgroundColor: ground }]}>
+        <Providers store={store}>
+          {/* The ground is dark in both modes, and no panel or sheet reaches under the bar. */}
+          <StatusBar style="light" />
+          <View role="main" style={[styles.fill, COLUMN]}>
+            <WhenLoaded>
+              <ErrorBoundary
+                fallback={(recover) => <TroubleScreen trouble="crashed" onRecovered={recover} />}
+              >
+                <CurrentScreen />
+              </ErrorBoundary>
+            </WhenLoaded>
+            <TapShield />
+          </View>
+        </Providers>
+      </GestureHandlerRootView>
+    </ThemeContext>
   );
 }
 

@@ -3,6 +3,7 @@ import { ProfileSheet } from '@/components/profile/ProfileSheet';
 import { DisplayChoices } from '@/components/settings/DisplayChoices';
 import { EliminationSheet, StandardDrinkSheet } from '@/components/settings/EstimateSheets';
 import { AboutSheet, SafetySheet } from '@/components/settings/InfoSheets';
+import { regionName, RegionSheet } from '@/components/settings/RegionSheet';
 import { WipeDialog } from '@/components/settings/WipeDialog';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
@@ -19,6 +20,7 @@ const OVERLAYS = {
   profile: ProfileSheet,
   standard: StandardDrinkSheet,
   elimination: EliminationSheet,
+  region: RegionSheet,
   safety: SafetySheet,
   about: AboutSheet,
   wipe: WipeDialog,
@@ -65,6 +67,14 @@ export function SettingsScreen(): ReactElement {
           </Card>
         </Section>
         <Section onGround title={SETTINGS.display}>
+          <Card>
+            <Row
+              {...opens('region')}
+              icon="public"
+              title={SETTINGS.region}
+              caption={regionName(profile.region)}
+            />
+          </Card>
           <DisplayChoices />
         </Section>
         <Section onGround title={SETTINGS.app}>

@@ -2,11 +2,16 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import { NavigationContainer, useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { OUT_OF_REACH } from '@/components/ui/keyboardAccess';
+import { UnseenFailure } from '@/components/safety/UnseenFailure';
+import { OUT_OF_REACH } from '@/components/ui/access';
 import { TabBar } from '@/components/ui/TabBar';
 import { TABS } from '@/constants/wording/common';
+import { useAppState, useProfile } from '@/hooks/useAppState';
+import { FormatContext } from '@/hooks/useFormat';
 import { useTheme } from '@/hooks/useTheme';
 import { useTick } from '@/hooks/useTick';
+import { createFormat } from '@/lib/format/userFormat';
+import { dayOf } from '@/lib/time/localTime';
 import { HistoryScreen } from './history';
 import { NightScreen } from './night';
 import type { Routes } from './routes';
@@ -32,12 +37,15 @@ function renderBar({ state, navigation }: BottomTabBarProps): ReactElement {
   }
 
   return (
-    <TabBar
-      tabs={BAR}
-      current={inNight ? 'History' : name}
-      behind={inNight ? 'card' : 'ground'}
-      onSelect={select}
-    />
+    <>
+      <UnseenFailure />
+      <TabBar
+        tabs={BAR}
+        current={inNight ? 'History' : name}
+        behind={inNight ? 'card' : 'ground'}
+        onSelect={select}
+      />
+    </>
   );
 }
 
@@ -47,20 +55,24 @@ function Scene({ children }: { children: ReactNode }): ReactElement {
 
 export function Tabs(): ReactElement {
   const { colors } = useTheme();
-  useTick();
+  const { zone } = useTick();
+  const profile = useProfile();
+  const today = useAppState(({ nowMs }) => dayOf(nowMs, zone));
   return (
-    <NavigationContainer documentTitle={{ enabled: false }}>
-      <Tab.Navigator
-        backBehavior="history"
-        tabBar={renderBar}
-        screenLayout={({ children }) => <Scene>{children}</Scene>}
-        screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.ground } }}
-      >
-        <Tab.Screen name="Tonight" component={TonightScreen} />
-        <Tab.Screen name="History" component={HistoryScreen} />
-        <Tab.Screen name="Night" component={NightScreen} />
-        <Tab.Screen name="Settings" component={SettingsScreen} />
-      </Tab.Navigator>
-    </NavigationContainer>
+    <FormatContext value={createFormat(profile, zone, today)}>
+      <NavigationContainer documentTitle={{ enabled: false }}>
+        <Tab.Navigator
+          backBehavior="history"
+          tabBar={renderBar}
+          screenLayout={({ children }) => <Scene>{children}</Scene>}
+          screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: colors.ground } }}
+        >
+          <Tab.Screen name="Tonight" component={TonightScreen} />
+          <Tab.Screen name="History" component={HistoryScreen} />
+          <Tab.Screen name="Night" component={NightScreen} />
+          <Tab.Screen name="Settings" component={SettingsScreen} />
+        </Tab.Navigator>
+      </NavigationContainer>
+    </FormatContext>
   );
 }

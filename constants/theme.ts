@@ -34,6 +34,7 @@ export const THEMES: Record<Scheme, Theme> = {
       green: { fill: '#5BDB7B', ink: '#06210F' },
       amber: { fill: '#FFB340', ink: '#2B1700' },
       red: { fill: '#D70015', ink: '#FFFFFF' },
+      neutral: { fill: '#E4E5EE', ink: '#2E3250' },
     },
   },
   dark: {
@@ -69,6 +70,7 @@ export const THEMES: Record<Scheme, Theme> = {
       green: { fill: '#11401F', ink: '#5BE582' },
       amber: { fill: '#4A2F03', ink: '#FFBC57' },
       red: { fill: '#5C120D', ink: '#FFA099' },
+      neutral: { fill: '#2C2C2E', ink: '#E0E0E0' },
     },
   },
 };

@@ -1,9 +1,9 @@
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
-import { floorToMinute } from '@/lib/format/instants';
 import type { Actions, AppStore } from '@/lib/store';
-import { selectNowMs, type AppState } from '@/lib/store/state';
-import type { Profile } from '@/types/records';
+import { withActive, type AppState } from '@/lib/store/state';
+import { floorToMinute } from '@/lib/time/instants';
+import type { NightLog, Profile } from '@/types/records';
 
 export const StoreContext = createContext<AppStore | null>(null);
 
@@ -23,11 +23,21 @@ export function useActions(): Actions {
 
 /** The current minute, so that a component redraws once a minute and no more. */
 export function useNowMs(): number {
-  return useAppState((state) => floorToMinute(selectNowMs(state)));
+  return useAppState(({ nowMs }) => floorToMinute(nowMs));
 }
 
 export function useProfile(): Profile {
   const profile = useAppState((state) => state.profile);
   if (!profile) throw new Error('The tabs are shown only once there is a profile');
   return profile;
+}
+
+/** The nights around tonight, or around the given one if History has it open. */
+export function useLogs(nightId?: string): NightLog[] {
+  const ended = useAppState((state) => {
+    const opened = nightId === state.openedNightId && nightId !== state.active?.night.id;
+    return opened ? state.openedLogs : state.earlierLogs;
+  });
+  const active = useAppState((state) => state.active);
+  return withActive(ended, active);
 }

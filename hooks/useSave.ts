@@ -1,34 +1,74 @@
-import { useRef, useState } from 'react';
+import { createContext, use, useEffect, useId, useRef } from 'react';
+import { useStore } from 'zustand';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { FAILURES } from '@/constants/wording/common';
 import { haptics } from '@/lib/device/haptics';
-import type { Outcome } from '@/types/outcome';
+import type { ActionResult, Failure } from '@/types/results';
+import { useTapShield } from './useTapShield';
+
+/** There is one for the whole app, so that any later save clears it. */
+interface LastFailure {
+  failure: Failure | null;
+  /** The `useSave` that should show it, or null if that had left the screen by then. */
+  owner: string | null;
+}
+
+export function createFailureStore(): StoreApi<LastFailure> {
+  return createStore<LastFailure>(() => ({ failure: null, owner: null }));
+}
+
+export const FailureContext = createContext(createFailureStore());
 
 interface Saver {
-  /** Runs one store action. A second call before the first has finished is dropped. */
-  save: (action: () => Promise<Outcome>, onSaved?: () => void) => Promise<void>;
+  /**
+   * Runs one store action behind the tap shield. A second call before the first has finished is
+   * dropped, and `onSaved` is skipped if the component has gone.
+   */
+  save: (action: () => Promise<ActionResult>, onSaved?: () => void) => Promise<void>;
   /** Why the last attempt failed, in words. */
   problem: string | undefined;
 }
 
-/** A failure is forgotten once `subject` changes, so that it cannot be read as a later save's. */
-export function useSave(subject?: unknown): Saver {
-  const saving = useRef(false);
-  const [problem, setProblem] = useState<{ text: string; subject: unknown }>();
+export function useSave(): Saver {
+  const failures = use(FailureContext);
+  const shield = useTapShield();
+  const id = useId();
+  const status = useRef({ saving: false, mounted: true });
+  const failure = useStore(failures, (last) => (last.owner === id ? last.failure : null));
 
-  async function save(action: () => Promise<Outcome>, onSaved?: () => void): Promise<void> {
-    if (saving.current) return;
-    saving.current = true;
-    setProblem(undefined);
-    const failure = await action();
-    saving.current = false;
-    if (failure) {
-      haptics.failed();
-      setProblem({ text: FAILURES[failure], subject });
-    } else {
+  useEffect(() => {
+    const { current } = status;
+    current.mounted = true;
+    return () => {
+      current.mounted = false;
+    };
+  }, []);
+
+  async function save(action: () => Promise<ActionResult>, onSaved?: () => void): Promise<void> {
+    const { current } = status;
+    if (current.saving) return;
+    current.saving = true;
+    failures.setState({ failure: null });
+    shield.raise();
+    const result = await action();
+    current.saving = false;
+    // Again, because this is when things move.
+    shield.raise();
+    if (result.ok) {
       haptics.saved();
-      onSaved?.();
+      if (current.mounted) onSaved?.();
+    } else {
+      haptics.failed();
+      failures.setState({ failure: result.failure, owner: current.mounted ? id : null });
     }
   }
 
-  return { save, problem: problem?.subject === subject ? problem?.text : undefined };
+  return { save, problem: failure ? FAILURES[failure] : undefined };
+}
+
+/** A save that failed after its sheet was closed. Gives the way to dismiss it, if there is one. */
+export function useUnseenFailure(): (() => void) | null {
+  const failures = use(FailureContext);
+  const unseen = useStore(failures, ({ failure, owner }) => failure === 'storage' && !owner);
+  return unseen ? () => failures.setState({ failure: null }) : null;
 }

@@ -3,8 +3,10 @@ export type IsoTime = string;
 
 export type Sex = 'female' | 'male';
 export type DisplayUnit = 'pct' | 'permille';
-export type WeightUnit = 'kg' | 'lb';
-export type VolumeUnit = 'ml' | 'floz';
+export type WeightUnit = 'kg' | 'lb' | 'st';
+export type VolumeUnit = 'ml' | 'cl' | 'floz';
+export type RegionId =
+  'US' | 'CA' | 'GB' | 'IE' | 'AU' | 'NZ' | 'DE' | 'FR' | 'ES' | 'NL' | 'nordic' | 'other';
 
 interface Stored {
   id: string;
@@ -25,6 +27,8 @@ export interface Preferences extends Body {
   clock24: boolean;
   weightUnit: WeightUnit;
   volumeUnit: VolumeUnit;
+  /** Whose servings are offered. Null follows the phone. */
+  region: RegionId | null;
 }
 
 export interface Profile extends Stored, Preferences {
@@ -32,23 +36,39 @@ export interface Profile extends Stored, Preferences {
 }
 
 interface PlannedNight extends Stored {
-  /** Unique: it also orders the nights. */
+  /** Unique: it also orders the nights. Every drink lies within 24 hours after it. */
   startAt: IsoTime;
   plannedEndAt: IsoTime | null;
   maxBacPct: number;
   firstMaxBacPct: number;
+  /** Each maximum after the first, in the order set. */
+  maxChanges: { at: IsoTime; maxBacPct: number }[];
   maxRaisedAt: IsoTime | null;
+  /** When the plan was last made or changed, or the user said "Still out". */
+  confirmedAt: IsoTime;
+  /** With `totalGrams`, this spares History the drinks, and shows when a damaged file loses one. */
+  drinkCount: number;
+  totalGrams: number;
 }
 
 export interface ActiveNight extends PlannedNight {
   status: 'active';
 }
 
+/** How a night went. Derived, but stored so that History needs no simulation. */
+export interface Verdict {
+  peakBacPct: number;
+  /** The peak came before the night's first drink. */
+  peakCarriedIn: boolean;
+  minutesAboveMax: number;
+  /** The maximum that was passed first or, if none was, the one that held at the peak. */
+  judgedMaxBacPct: number;
+}
+
 /** It keeps the body that it ended with, so a later profile edit cannot rewrite it. */
-export interface EndedNight extends PlannedNight, Body {
+export interface EndedNight extends PlannedNight, Body, Verdict {
   status: 'ended';
   endedAt: IsoTime;
-  peakBacPct: number;
   /** Null when the user ended the night. */
   autoEndNotice: 'pending' | 'dismissed' | null;
 }
@@ -63,6 +83,8 @@ export interface Serving {
 
 export interface Drink extends Stored, Serving {
   nightId: string;
+  /** How much of the serving was drunk, up to 1. `gramsAlcohol` is for that part. */
+  share: number;
   gramsAlcohol: number;
   consumedAt: IsoTime;
 }
@@ -76,9 +98,4 @@ export interface DrinkPreset extends Serving {
 export interface NightLog<N extends Night = Night> {
   night: N;
   drinks: Drink[];
-}
-
-export interface NightSummary {
-  night: EndedNight;
-  drinkCount: number;
 }

@@ -1,5 +1,5 @@
 export type Scheme = 'light' | 'dark';
-export type SignalColor = 'green' | 'amber' | 'red';
+export type SignalColor = 'green' | 'amber' | 'red' | 'neutral';
 
 export type ColorName =
   // Straight on the screen's ground

@@ -1,5 +1,5 @@
 import { LARGEST_TEXT } from '@/constants/theme';
-import { at, HOUR, IPA, LARGEST, MINUTE, SHOT } from '../helpers/samples';
+import { at, DAY, HOUR, IPA, LARGEST, MINUTE, PINT, SHOT } from '../helpers/samples';
 import { createWorld } from '../helpers/world';
 import { putDatabase } from './browserFiles';
 
@@ -9,7 +9,7 @@ async function typicalNight(world) {
   await world.plan({ maxBacPct: 0.06, plannedEndMs: at('25:00') });
   await world.drink();
   await world.setClock('20:50');
-  await world.actions.addDrink(world.night, { ...IPA, atMs: null }, 'ml');
+  await world.drink(1, { ...IPA, remember: true });
   await world.setClock('21:45');
   await world.drink(1, WINE);
   await world.setClock('22:25');
@@ -57,6 +57,31 @@ const carriedOver = async (world) => {
   await beers(3, '21:00')(world);
   await world.end();
 };
+const morningAfter = (count, now) => async (world) => {
+  await beers(count, '20:05')(world);
+  await world.end();
+  await world.setClock(now);
+};
+const nightsOfHistory = (count) => async (world) => {
+  for (let back = count; back > 0; back--) {
+    const plan = { maxBacPct: [0.08, 0.07, 0.05][Math.min(2, Math.floor(back / 3))] };
+    await world.pastNight(at('21:00') - back * 3 * DAY, [2, 3, 1, 4, 2][back % 5], plan);
+  }
+  await world.setClock('20:00');
+};
+const onePint = (now) => async (world) => {
+  await world.plan();
+  await world.drink(1, { ...PINT, name: 'Pint of beer', remember: true });
+  await world.setClock(now);
+};
+const eightRecents = async (world) => {
+  await world.plan({ maxBacPct: 0.15 });
+  for (const name of ['Radler', 'Stout', 'W'.repeat(60), 'Cider', 'Mild', 'Porter', 'Sour', 'IPA'])
+    await world.drink(1, { name, volumeMl: 200, remember: true });
+  await world.setClock('21:00');
+};
+const sizesIn = (region, local) => (app, profile) =>
+  withTaps(beers(1), 'add-drink', 'drink-sizes')(app, { ...local, region, ...profile });
 const form =
   (name, volume, abv, ...taps) =>
   async (app, profile) => {
@@ -81,9 +106,23 @@ export const SCENES = {
   gate: firstRun('gate-age'),
   'gate-declined': firstRun('gate-decline'),
   'profile-setup': firstRun('gate-age', 'gate-understand', 'gate-continue'),
+  'profile-stones': async (app) => {
+    await SCENES['profile-setup'](app);
+    await app.tap('unit-st');
+    await app.fill({ 'profile-weight': '9', 'profile-weight-pounds': '7' });
+  },
+  'profile-unit-check': async (app) => {
+    await SCENES['profile-setup'](app);
+    await app.fill({ 'profile-weight': '180' });
+    await app.tap('profile-sex-male', 'profile-save');
+  },
 
   'tonight-empty': withTaps(),
   'tonight-left-over': withTaps(carriedOver),
+  'morning-rising': withTaps(morningAfter(9, '20:10')),
+  'morning-zero': withTaps(morningAfter(2, '33:00')),
+  'morning-forgotten': withTaps(morningAfter(2, '33:00'), 'last-night-add'),
+  'morning-undo': withTaps(morningAfter(2, '33:00'), 'last-night-add', 'tile-beer'),
   'tonight-auto-ended': withTaps(beers(2, '45:00')),
   plan: withTaps(undefined, 'plan-open'),
   'plan-full': withTaps(carriedOver, 'plan-open', 'plan-set-end', 'plan-earlier'),
@@ -123,6 +162,17 @@ export const SCENES = {
     ),
   'signal-carried-over': withTaps(carriedOver, 'plan-open', 'plan-start'),
   'signal-clock-behind': withTaps(beers(2, '17:00')),
+  'signal-clock-lost': withTaps(async (world) => {
+    await nightsOfHistory(3)(world);
+    await beers(2, at('20:00') - 400 * DAY)(world);
+  }),
+  'signal-own-drink': withTaps(onePint('21:30')),
+  'signal-quiet': withTaps(beers(8, '33:00')),
+  'signal-quiet-red': withTaps(beers(8, '27:00')),
+  'signal-long-name': withTaps(async (world) => {
+    await world.plan();
+    await world.drink(1, { name: 'Old Peculiar Extra Special Winter Warmer from the corner pub' });
+  }, 'repeat-drink'),
   'signal-us-units': (app, profile) =>
     app.openWith(typicalNight, {
       ...profile,
@@ -135,7 +185,18 @@ export const SCENES = {
 
   'drink-tiles': withTaps(beers(1), 'add-drink'),
   'drink-tiles-recent': withTaps(typicalNight, 'add-drink'),
-  'drink-sizes': withTaps(typicalNight, 'add-drink', 'drink-sizes'),
+  'drink-tiles-earlier': withTaps(beers(0), 'add-drink', 'ago-120'),
+  'drink-tiles-removed': withTaps(eightRecents, 'add-drink', 'recent-remove'),
+  'drink-which-night': withTaps(beers(2, '33:00'), 'add-drink'),
+  'drink-sizes-uk': sizesIn('GB', { standardDrinkGrams: 8 }),
+  'drink-sizes-us': sizesIn('US', { volumeUnit: 'floz', clock24: false }),
+  'drink-sizes-australia': sizesIn('AU', { standardDrinkGrams: 10 }),
+  'drink-sizes-germany': sizesIn('DE', { volumeUnit: 'cl', displayUnit: 'permille' }),
+  'drink-before-start': async (app, profile) => {
+    await form('Cider', '500', '5')(app, profile);
+    await app.fill({ 'drink-time': '19:15' });
+  },
+  'drink-small': form('Wine', '15', '12', 'drink-save'),
   'drink-form': form('Cider', '568', '4,5'),
   'drink-form-errors': form('', '1,000', '120'),
   'drink-unusual': form('Punch', '1500', '40', 'drink-save'),
@@ -143,6 +204,11 @@ export const SCENES = {
 
   'history-empty': withTaps(undefined, 'tab-history'),
   history: withTaps(fullHistory, 'tab-history'),
+  'history-1': withTaps(nightsOfHistory(1), 'tab-history'),
+  'history-12': withTaps(nightsOfHistory(12), 'tab-history'),
+  'history-400': withTaps(nightsOfHistory(400), 'tab-history'),
+  'history-add': withTaps(undefined, 'tab-history', 'night-add'),
+  'history-in-the-way': withTaps(beers(0, '33:00'), 'tab-history', 'night-add', 'past-night-save'),
   night: withTaps(fullHistory, 'tab-history', 'history-row'),
   'night-editing': withTaps(fullHistory, 'tab-history', 'history-row', 'night-edit'),
   'night-add-drink': withTaps(
@@ -153,11 +219,19 @@ export const SCENES = {
     'night-add-drink',
   ),
   'night-no-drinks': withTaps((world) => world.pastNight('20:00', 0), 'tab-history', 'history-row'),
+  'night-profile': withTaps(
+    async (world) => {
+      await world.pastNight('20:00', 2);
+      await world.actions.updateProfile({ weightKg: 62 });
+    },
+    ...['tab-history', 'history-row', 'night-profile'],
+  ),
+  'night-delete-counts': withTaps(carriedOver, 'last-night-open', 'night-delete'),
   'night-delete': withTaps(fullHistory, 'tab-history', 'history-row', 'night-delete'),
 
   settings: withTaps(undefined, 'tab-settings'),
   ...Object.fromEntries(
-    ['profile', 'standard', 'elimination', 'safety', 'about', 'wipe'].map((name) => [
+    ['profile', 'standard', 'elimination', 'region', 'safety', 'about', 'wipe'].map((name) => [
       `settings-${name}`,
       withTaps(undefined, 'tab-settings', `settings-${name}`),
     ]),
@@ -206,10 +280,14 @@ export async function enlargeText(page) {
     );
     texts.forEach((node, index) => {
       const [fontSize, lineHeight] = sizes[index];
-      const pinned = node.closest(
-        '[role=tab], [data-testid=repeat-drink], [data-testid=undo-text]',
-      );
-      const scale = Math.min(pinned ? 1.5 : 2, largest / fontSize);
+      const caps = {
+        '[data-testid=overview-night]': 1,
+        '[data-testid=repeat-drink], [data-testid=undo-text]': 1.3,
+        '[role=tab], [data-testid=footer]': 1.5,
+        body: 2,
+      };
+      const cap = Object.entries(caps).find(([selector]) => node.closest(selector))[1];
+      const scale = Math.min(cap, largest / fontSize);
       node.style.fontSize = `${fontSize * scale}px`;
       if (lineHeight) node.style.lineHeight = `${lineHeight * scale}px`;
     });

@@ -41,7 +41,7 @@ export function literalFits(input, atMs) {
 
 export function literalGuidance(input) {
   const origin = minute(input.stepsFromMs);
-  const now = Math.max(origin, minute(input.nowMs));
+  const now = minute(input.nowMs);
   const end = minute(input.plannedEndMs ?? input.startMs + 24 * 3_600_000);
 
   let fit = null;

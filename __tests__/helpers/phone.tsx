@@ -13,10 +13,10 @@ jest.mock('expo-haptics', () => ({
   performAndroidHapticsAsync: jest.fn(async () => {}),
 }));
 jest.mock('expo-splash-screen', () => ({ hide: jest.fn() }));
-jest.mock('expo-localization', () => ({
-  getLocales: jest.fn(() => [{ measurementSystem: 'metric' }]),
-  getCalendars: jest.fn(() => [{ uses24hourClock: true }]),
-}));
+jest.mock('expo-localization', () => {
+  const { phone } = jest.requireActual('./phoneSettings');
+  return { getLocales: () => [phone], getCalendars: () => [phone] };
+});
 jest.mock('@react-native-community/datetimepicker', () => {
   const { View } = jest.requireActual('react-native');
   return {

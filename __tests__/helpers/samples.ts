@@ -1,5 +1,6 @@
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
 
 /** Friday 8 January 2027 in UTC. Hours past 24 run into the days after. */
 export function at(clock) {
@@ -18,9 +19,11 @@ export const MAN = {
   clock24: true,
   weightUnit: 'kg',
   volumeUnit: 'ml',
+  region: null,
 };
 
 export const BEER = { name: 'Beer', volumeMl: 330, abvPct: 5 };
+export const PINT = { name: 'Pint', volumeMl: 568, abvPct: 5 };
 export const SHOT = { name: 'Shot', volumeMl: 40, abvPct: 40 };
 export const IPA = { name: 'IPA', volumeMl: 440, abvPct: 4.6 };
 export const LARGEST = { name: 'W'.repeat(60), volumeMl: 2000, abvPct: 96 };

@@ -1,3 +1,4 @@
+import { TZDate } from '@date-fns/tz';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { AppState, Modal, Platform } from 'react-native';
@@ -55,17 +56,22 @@ export async function typeDrink(name, volume, abv) {
   await fill({ 'drink-name': name, 'drink-volume': volume, 'drink-abv': abv });
 }
 
-/** Through the platform's own picker, which knows nothing of the right day. */
-export async function pickTime(id, clock) {
-  const date = new Date(2001, 0, 1, ...clock.split(':').map(Number));
+/** Opens the platform's own picker, and answers it in the zone that it was given. */
+async function pick(id, ...fields) {
   await tap(id);
   const picker =
     Platform.OS === 'android'
       ? DateTimePickerAndroid.open.mock.lastCall[0]
       : get('time-wheel').props;
+  const date = new Date(+new TZDate(...fields, picker.timeZoneName));
   await act(async () => picker.onValueChange({}, date));
   await (Platform.OS === 'android' ? settle() : tap(id));
+  return picker;
 }
+
+/** A time picker knows nothing of the right day, nor a date picker of the right time. */
+export const pickTime = (id, clock) => pick(id, 2001, 0, 1, ...clock.split(':').map(Number));
+export const pickDate = (id, year, month, day) => pick(id, year, month - 1, day, 3, 33);
 
 export async function setAppState(status) {
   const listeners = AppState.addEventListener.mock.calls.filter(([event]) => event === 'change');

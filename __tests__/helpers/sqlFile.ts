@@ -1,12 +1,24 @@
 import initSqlJs from 'sql.js';
 
 const engine = initSqlJs();
+const ON_CLOSING = ['ROLLBACK', 'PRAGMA foreign_keys = OFF', 'PRAGMA query_only = OFF'];
 
 /** A real SQLite file on sql.js, behind the part of expo-sqlite's API that the app uses. */
 export async function createSqlFile(bytes?) {
   const { Database } = await engine;
-  let db = new Database(bytes);
+  let db = new Database(bytes && Uint8Array.from(bytes));
   let open = false;
+  let given = bytes;
+
+  /** sql.js exports through SQLite. What that cannot read, it cannot have changed either. */
+  function snapshot() {
+    try {
+      return db.export();
+    } catch (error) {
+      if (!given) throw error;
+      return Uint8Array.from(given);
+    }
+  }
 
   function query(sql, params = []) {
     const statement = db.prepare(sql, params);
@@ -30,11 +42,15 @@ export async function createSqlFile(bytes?) {
 
   const file = {
     statements: [],
+    /** The last hundred. */
+    rowsRead: [],
     /** Set to `(sql, index) => boolean` to make statements fail. */
     failWhen: null,
     query,
+    /** Gives back the memory, for tests that make thousands. */
+    dispose: () => db.close(),
     exec: (sql) => db.exec(sql),
-    bytes: () => db.export(),
+    bytes: snapshot,
     rows: () =>
       Object.fromEntries(
         ['profile', 'nights', 'drinks', 'presets'].map((table) => [
@@ -47,18 +63,23 @@ export async function createSqlFile(bytes?) {
       return {
         execAsync: traced((sql) => void db.exec(sql)),
         runAsync: traced((sql, params) => db.run(sql, params)),
-        getAllAsync: traced(query),
+        getAllAsync: traced((sql, params) => {
+          const rows = query(sql, params);
+          file.rowsRead = [...file.rowsRead, ...rows].slice(-100);
+          return rows;
+        }),
         async closeAsync() {
           open = false;
-          // Closing sql.js would delete its file, so do what closing does to a real connection.
-          db.exec('SAVEPOINT closing; ROLLBACK');
-          db.exec('PRAGMA foreign_keys = OFF; PRAGMA secure_delete = OFF; PRAGMA query_only = OFF');
+          // Closing sql.js would delete its file, so this does what closing does.
+          for (const sql of ON_CLOSING) await (async () => db.exec(sql))().catch(() => {});
         },
       };
     },
     async delete() {
       if (open) throw new Error('Phones refuse to delete an open database');
+      db.close();
       db = new Database();
+      given = undefined;
     },
   };
   return file;

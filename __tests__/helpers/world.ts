@@ -1,23 +1,44 @@
+import { forecastNight } from '@/lib/night/forecast';
+import { NOW } from '@/lib/night/placement';
 import { createSqliteStorage } from '@/lib/storage/sqliteStorage';
 import { createAppStore } from '@/lib/store';
-import { selectNowMs } from '@/lib/store/state';
-import { forecastNight } from '@/lib/night/forecast';
-import { at, BEER, HOUR, MAN, OPEN_PLAN } from './samples';
+import { latestLogs } from '@/lib/store/state';
+import { at, BEER, DAY, MAN, OPEN_PLAN } from './samples';
 import { createSqlFile } from './sqlFile';
 
+/** What the stores passed to `onError`. Any fails the test. */
+export const reportedBugs = [];
+
+/** Null if the action worked, or else why not. */
+export const failureOf = async (action) => (await action).failure ?? null;
+
 async function stored(action) {
-  const failure = await action;
-  if (failure) throw new Error(`The action failed: ${failure}`);
+  const failure = await failureOf(action);
+  if (failure) throw new Error(`The action failed: ${failure}`, { cause: reportedBugs.at(-1) });
 }
 
+/** A beer now, unless told otherwise. */
+export const entryOf = ({ atMs, ...entry } = {}) => ({
+  ...BEER,
+  when: atMs === undefined ? NOW : { atMs },
+  ...entry,
+});
+
 /** The real store on real SQL at 20:00, with a clock to set and short words for common steps. */
-export async function createWorld({ profile = {}, bytes = undefined } = {}) {
+export async function createWorld({
+  profile = {},
+  bytes = undefined,
+  clockMs = at('20:00'),
+  failWhen = null,
+} = {}) {
   const file = await createSqlFile(bytes);
-  let ids = 0;
+  file.failWhen = failWhen;
+  // Past those of any frozen database.
+  let ids = 1000;
 
   const world = {
     file,
-    clockMs: at('20:00'),
+    clockMs,
     store: null,
     get actions() {
       return world.store.actions;
@@ -25,22 +46,28 @@ export async function createWorld({ profile = {}, bytes = undefined } = {}) {
     get state() {
       return world.store.getState();
     },
+    get logs() {
+      return latestLogs(world.state);
+    },
     /** The latest night. */
     get night() {
-      return world.state.recent.at(-1).night;
+      return world.logs.at(-1).night;
     },
     get drinks() {
-      return world.state.recent.at(-1).drinks;
+      return world.logs.at(-1).drinks;
     },
     get forecast() {
-      const { recent, profile: current } = world.state;
-      return forecastNight(recent, recent.at(-1), current, selectNowMs(world.state));
+      return forecastNight(world.logs, world.logs.at(-1), world.state.profile, world.state.nowMs);
+    },
+    get guidance() {
+      return world.forecast.estimate.guidance;
     },
     newStore: (now = () => world.clockMs) =>
       createAppStore({
         storage: createSqliteStorage(file),
         now,
         newId: () => `id-${++ids}`,
+        onError: (error) => reportedBugs.push(error),
       }),
     async restart() {
       world.store = world.newStore();
@@ -51,11 +78,24 @@ export async function createWorld({ profile = {}, bytes = undefined } = {}) {
       return world.actions.tick();
     },
     plan: (plan = {}) => stored(world.actions.startNight({ ...OPEN_PLAN, ...plan })),
+    /** Logs in the latest night, as a forgotten drink if that has ended. */
+    add: (entry = {}, occasion = world.state.active ? 'same_night' : 'forgotten') =>
+      world.actions.addDrink(world.night.id, entryOf(entry), occasion),
     async drink(count = 1, entry = {}) {
-      for (let index = 0; index < count; index++) {
-        await stored(world.actions.addDrink(world.night, { ...BEER, atMs: null, ...entry }));
+      for (let index = 0; index < count; index++) await stored(world.add(entry));
+    },
+    /** One drink at each of these times, as the clock reaches it. */
+    async drinkAt(times, entry = {}) {
+      for (const time of times) {
+        await world.setClock(time);
+        await world.drink(1, entry);
       }
     },
+    edit: (drink, changes = {}) =>
+      world.actions.editDrink(
+        drink,
+        entryOf({ ...drink, atMs: Date.parse(drink.consumedAt), ...changes }),
+      ),
     end: () => stored(world.actions.endNight()),
     /** A whole night of beers, begun and ended at `time`. */
     async pastNight(time, beers, plan = {}) {
@@ -66,8 +106,8 @@ export async function createWorld({ profile = {}, bytes = undefined } = {}) {
       return world.night;
     },
     /** A night a day up to yesterday, of which only the first page is loaded. */
-    async longHistory(days = 50) {
-      for (let day = days; day > 0; day--) await world.pastNight(at('20:00') - day * 24 * HOUR, 0);
+    async longHistory(days = 80) {
+      for (let day = days; day > 0; day--) await world.pastNight(at('20:00') - day * DAY, 0);
       await world.restart();
       return world;
     },

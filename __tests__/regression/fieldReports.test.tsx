@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Modal, ScrollView } from 'react-native';
+import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { phone } from '../helpers/phoneSettings';
 import { at, iso, MINUTE } from '../helpers/samples';
 import {
   all,
@@ -21,9 +22,10 @@ import {
   tap,
   typeDrink,
 } from '../helpers/screens';
-import { setTimeZone } from '../helpers/timeZone';
 
 // Faults that people have reported against similar apps. Number 20, large text, is a browser test.
+
+const ancestorsOf = ({ parent }) => (parent ? [parent, ...ancestorsOf(parent)] : []);
 
 test('1. a backdated drink gives the same estimate as one logged in order', async () => {
   await openNight();
@@ -82,7 +84,9 @@ test('7. toggling kg and lb does not drift', async () => {
   const world = await openFreshInstall();
   await tap('gate-age', 'gate-understand', 'gate-continue', 'profile-sex-male', 'unit-lb');
   await fill({ 'profile-weight': '154' });
-  for (let toggles = 0; toggles < 10; toggles += 2) await tap('unit-kg', 'unit-lb');
+  await tap('profile-save', 'tab-settings', 'settings-profile', 'unit-kg');
+  expect(get('profile-weight')).toHaveDisplayValue('69.85');
+  for (let rounds = 0; rounds < 5; rounds++) await tap('unit-st', 'unit-kg', 'unit-lb');
   expect(get('profile-weight')).toHaveDisplayValue('154');
   await tap('profile-save');
   expect(world.file.rows().profile).toMatchObject([
@@ -93,9 +97,9 @@ test('7. toggling kg and lb does not drift', async () => {
 test('8. the standard size changes the count, and not the curve', async () => {
   await openNight(1);
   for (const [grams, count] of [
-    [10, '1.3'],
-    [8, '1.6'],
-    [14, '0.9'],
+    [10, '1.3 standard'],
+    [8, '1.6 units'],
+    [14, '0.9 standard'],
   ]) {
     await tap(
       'tab-settings',
@@ -106,7 +110,7 @@ test('8. the standard size changes the count, and not the curve', async () => {
     );
     expect(chartLabels()).toContain('Peak 0.020 %');
     await tap('add-drink');
-    expectText('tile-beer', `${count} standard`);
+    expectText('tile-beer', count);
     await tap('sheet-close');
   }
 });
@@ -136,22 +140,22 @@ test('10. an end time is the next one, and a drink time the last one', async () 
   ]);
 });
 
-test.each(['19:59', '21:01'])(
-  '11. a drink at %s is outside a night from 20:00 to 21:00',
-  async (clock) => {
-    await openNight();
-    await reopenAt('21:00');
-    await typeDrink('', '330', '5');
-    await pickTime('drink-time', clock);
-    expectShown('Pick a time from 20:00 to 21:00.');
-    expect(get('drink-save')).toBeDisabled();
-    await pickTime('drink-time', '20:00');
-    expect(get('drink-save')).toBeEnabled();
-  },
-);
+test.each([
+  ['19:59', 'That is before the night’s start at 20:00.'],
+  ['21:01', 'That time has not come yet.'],
+])('11. a drink at %s is outside a night from 20:00 to 21:00', async (clock, message) => {
+  await openNight();
+  await reopenAt('21:00');
+  await typeDrink('', '330', '5');
+  await pickTime('drink-time', clock);
+  expectShown(message);
+  expect(get('drink-save')).toBeDisabled();
+  await pickTime('drink-time', '20:00');
+  expect(get('drink-save')).toBeEnabled();
+});
 
 test('12. the skipped hour of spring does not shift the peak', async () => {
-  setTimeZone('Europe/Berlin');
+  phone.timeZone = 'Europe/Berlin';
   await openApp((world) => world.setClock(Date.parse('2027-03-28T00:50Z')));
   await tap('plan-open', 'plan-start', 'add-drink', 'tile-beer');
   expectText('drink-row', '01:50');
@@ -159,7 +163,7 @@ test('12. the skipped hour of spring does not shift the peak', async () => {
 });
 
 test('13. drinks in the repeated hour of autumn keep their order and their times', async () => {
-  setTimeZone('Europe/Berlin');
+  phone.timeZone = 'Europe/Berlin';
   const times = ['2027-10-31T01:30:00.000Z', '2027-10-31T00:30:00.000Z'];
   const world = await openApp(async (seeded) => {
     await seeded.setClock(Date.parse(times[0]));
@@ -225,7 +229,10 @@ test('17. Back closes a sheet and saves nothing, but what was typed comes back',
 test('18. a sheet has its own gesture root, and closes on a long drag only', async () => {
   await openNight();
   await tap('add-drink');
-  expect(screen.UNSAFE_getByType(Modal).findAllByType(GestureHandlerRootView)).toHaveLength(1);
+  const roots = ancestorsOf(get('sheet-handle'))
+    .map(({ type }) => type)
+    .filter((type) => type === Modal || type === GestureHandlerRootView);
+  expect(roots).toEqual([GestureHandlerRootView, Modal, GestureHandlerRootView]);
   const drag = async (translationY) => {
     act(() =>
       fireGestureHandler(getByGestureTestId('sheet-drag'), [{ translationY: 0 }, { translationY }]),
@@ -238,13 +245,19 @@ test('18. a sheet has its own gesture root, and closes on a long drag only', asy
   expect(all('sheet')).toEqual([]);
 });
 
-test('19. with the keyboard up, no scroll view around a field swallows the first tap', async () => {
-  await openNight();
-  await typeDrink('', '330', '5');
-  const modes = screen
-    .UNSAFE_getAllByType(ScrollView)
+test.each([
+  ['drink-abv', 'add-drink drink-custom'],
+  ['drink-abv', 'end-night confirm tab-history history-row night-edit drink-row'],
+  ['drink-abv', 'tab-history night-add past-night-save drink-custom'],
+  ['profile-weight', 'tab-settings settings-profile'],
+  ['wipe-word', 'tab-settings settings-wipe'],
+])('19. no scroll view around %s swallows the first tap, after %s', async (field, taps) => {
+  await openNight(1);
+  await tap(...taps.split(' '));
+  const modes = ancestorsOf(get(field))
+    .filter(({ type }) => type === 'RCTScrollView')
     .map(({ props }) => props.keyboardShouldPersistTaps);
-  expect(modes).toEqual(['handled', 'handled']);
+  expect(new Set(modes)).toEqual(new Set(['handled']));
 });
 
 test('the countdown runs by itself, and the card turns at the promised minute', async () => {

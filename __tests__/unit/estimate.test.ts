@@ -1,12 +1,13 @@
 import {
   estimateNight,
-  exceeds,
-  peakSince,
-  remainingPct,
+  fitTimes,
+  levelAt,
+  reviewNight,
   standardDrinkCanFit,
+  stillCounting,
   unabsorbedPct,
-  whatIf,
 } from '@/lib/estimate';
+import { exceeds } from '@/lib/math/exceeds';
 import cases from '../fixtures/estimate.json';
 import { at, beersAt, iso, MAN } from '../helpers/samples';
 
@@ -79,7 +80,8 @@ describe('the peaks', () => {
 test('a minute exactly on the maximum is not above it', () => {
   // This reaches 0.050 at 20:25, peaks at 0.060, and is back on 0.050 at 21:10.
   const drinks = [{ atMs: at('20:00'), grams: 32.13 }];
-  expect(estimateNight(beersAt([], '20:00', { drinks })).minutesAboveMax).toBe(44);
+  const limits = [{ tMs: at('20:00'), bacPct: 0.05 }];
+  expect(reviewNight(drinks, MAN, at('20:00'), limits).minutesAboveEach).toEqual([44]);
 });
 
 describe('the drawing', () => {
@@ -113,21 +115,30 @@ describe('the drawing', () => {
   });
 });
 
-describe('single questions', () => {
+describe('single answers', () => {
   const { drinks } = beersAt(THREE, '20:00');
 
   test('the peak since a time counts drinks still absorbing', () => {
-    expect(peakSince(drinks, MAN, at('20:05'))).toBeCloseTo(0.07454937, 8);
-    expect(peakSince(drinks, MAN, at('21:00'))).toBeCloseTo(0.06704937, 8);
+    expect(reviewNight(drinks, MAN, at('20:05'), []).peak.bacPct).toBeCloseTo(0.07454937, 8);
+    expect(reviewNight(drinks, MAN, at('21:00'), []).peak.bacPct).toBeCloseTo(0.06704937, 8);
   });
 
   test.each([
-    ['19:00', 0.08204937, 0.08204937],
-    ['20:10', 0.05469958, 0.07954937],
-    ['21:00', 0, 0.06704937],
-  ])('at %s, %d is unabsorbed and %d remains', (clock, unabsorbed, remaining) => {
+    ['19:00', 0.08204937, 0, at('20:30')],
+    ['20:10', 0.05469958, 0.02484979, at('20:30')],
+    ['21:00', 0, 0.06704937, undefined],
+  ])('at %s, %d is unabsorbed and the level is %d', (clock, unabsorbed, bacPct, peakMs) => {
+    const level = levelAt(drinks, MAN, at(clock));
     expect(unabsorbedPct(drinks, MAN, at(clock))).toBeCloseTo(unabsorbed, 8);
-    expect(remainingPct(drinks, MAN, at(clock))).toBeCloseTo(remaining, 8);
+    expect([level.bacPct, level.comingPeak?.tMs]).toEqual([expect.closeTo(bacPct, 8), peakMs]);
+  });
+
+  test('drinks stop counting once the estimate has been zero since them', () => {
+    const spread = beersAt(['23:00', '10:00', '20:00', '21:00'], '23:00').drinks;
+    const counted = (clock) => stillCounting(spread, MAN, at(clock)).map(({ atMs }) => atMs);
+    expect(counted('11:00')).toHaveLength(4);
+    expect(counted('22:00')).toEqual(['20:00', '21:00', '23:00'].map(at));
+    expect(counted('27:00')).toEqual([]);
   });
 
   test('a standard drink can fit a woman of 45 kg, but not of 44', () => {
@@ -162,7 +173,8 @@ describe('invalid input throws, naming the field', () => {
     for (const value of notFinite) {
       const drink = { ...valid.drinks[0], [field]: value };
       expect(() => estimateNight({ ...valid, drinks: [drink] })).toThrow(field);
-      expect(() => whatIf([], MAN)(drink)).toThrow(field);
+      expect(() => fitTimes({ ...valid, drinks: [drink] })).toThrow(field);
+      expect(() => fitTimes(valid)(value)).toThrow('grams');
     }
   });
 

@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
-import { estimateNight, whatIf } from '@/lib/estimate';
+import { estimateNight, reviewNight, stillCounting } from '@/lib/estimate';
+import { drinkWaits } from '@/lib/night/advice';
 import { literalCurve, literalFits, literalGuidance, literalPeak } from '../helpers/literalModel';
 import { at, HOUR, MINUTE } from '../helpers/samples';
 
@@ -12,24 +13,26 @@ const intake = (fromH, toH) =>
   });
 
 /** Anything that the engine accepts, drinks later than "now" included. */
-const anyNight = fc.record({
-  drinks: fc.array(intake(-3, 5), { maxLength: 8 }),
-  weightKg: between(40, 140, 1),
-  sex: fc.constantFrom('female', 'male'),
-  eliminationRatePctPerH: between(10, 20, 0.001),
-  standardDrinkGrams: between(5, 30, 1),
-  maxBacPct: between(2, 30, 0.005),
-  startMs: between(0, 59, 1000).map((offset) => START + offset),
-  plannedEndMs: fc.option(between(1, 900, MINUTE).map((offset) => START + offset)),
-  stepsFromMs: between(0, 5 * 3600, 1000).map((offset) => START + offset),
-  nowMs: between(-3600, 9 * 3600, 1000).map((offset) => START + offset),
-});
+const anyNight = fc
+  .record({
+    drinks: fc.array(intake(-3, 5), { maxLength: 8 }),
+    weightKg: between(40, 140, 1),
+    sex: fc.constantFrom('female', 'male'),
+    eliminationRatePctPerH: between(10, 20, 0.001),
+    standardDrinkGrams: between(5, 30, 1),
+    maxBacPct: between(2, 30, 0.005),
+    startMs: between(0, 59, 1000).map((offset) => START + offset),
+    plannedEndMs: fc.option(between(1, 900, MINUTE).map((offset) => START + offset)),
+    stepsFromMs: between(0, 5 * 3600, 1000).map((offset) => START + offset),
+    nowMs: between(-3600, 9 * 3600, 1000).map((offset) => START + offset),
+  })
+  .map((night) => ({ ...night, nowMs: Math.max(night.nowMs, night.stepsFromMs) }));
 
 /** As the app makes them: no drink is later than the last change. */
-const realNight = anyNight.map((night) => ({
-  ...night,
-  stepsFromMs: Math.max(night.stepsFromMs, ...night.drinks.map(({ atMs }) => atMs)),
-}));
+const realNight = anyNight.map((night) => {
+  const stepsFromMs = Math.max(night.stepsFromMs, ...night.drinks.map(({ atMs }) => atMs));
+  return { ...night, stepsFromMs, nowMs: Math.max(night.nowMs, stepsFromMs) };
+});
 
 // Stryker runs this file hundreds of times, so it gets fewer cases and no shrinking.
 const WHILE_MUTATING = process.env.STRYKER_MUTATOR_WORKER && { numRuns: 25, endOnFailure: true };
@@ -57,7 +60,8 @@ test('the curve, the peaks and the time above the maximum are the literal ones',
     expect(result.curve.every(({ tMs }, index) => tMs === START + index * MINUTE)).toBe(true);
     expect(result.peakBacPct).toBeCloseTo(literalPeak(night, night.startMs), 10);
     expect(result.highSidePeakBacPct).toBeCloseTo(Math.max(...literal.map(({ high }) => high)), 10);
-    expect(result.minutesAboveMax).toBe(
+    const limits = [{ tMs: night.startMs, bacPct: night.maxBacPct }];
+    expect(reviewNight(night.drinks, night, night.startMs, limits).minutesAboveEach[0]).toBe(
       literal.filter(({ bac }) => bac > night.maxBacPct + 1e-9).length,
     );
   });
@@ -80,10 +84,34 @@ test('the high side passes through the literal one, and is never drawn below the
   });
 });
 
-test('the what-if peak is the literal peak with that drink added', () => {
-  holds(300, anyNight, intake(-4, 6), (night, added) => {
-    const expected = literalPeak({ ...night, drinks: [...night.drinks, added] }, added.atMs);
-    expect(whatIf(night.drinks, night)(added)).toBeCloseTo(expected, 10);
+describe('a drink’s own time', () => {
+  const grams = between(10, 450, 0.1);
+  const literalMs = (night) => Date.parse(literalGuidance(night).nextFitAt) || Infinity;
+
+  test('is the later of the literal model’s for that drink and the signal’s', () => {
+    holds(300, realNight, grams, (night, own) => {
+      const laterMs = Math.max(literalMs({ ...night, standardDrinkGrams: own }), literalMs(night));
+      const unnamed = { [Infinity]: 'none', [estimateNight(night).nowMs]: null };
+      expect(drinkWaits([], night)(own)).toBe(laterMs in unnamed ? unnamed[laterMs] : laterMs);
+    });
+  });
+
+  test('keeps the maximum when the drink is logged then', () => {
+    holds(400, realNight, grams, (night, own) => {
+      const atMs = drinkWaits([], night)(own);
+      fc.pre(typeof atMs === 'number');
+      expect(literalFits({ ...night, standardDrinkGrams: own }, atMs)).toBe(true);
+    });
+  });
+});
+
+test('leaving out the drinks that no longer count changes no estimate', () => {
+  holds(300, anyNight, fc.array(intake(-30, 0), { maxLength: 12 }), (night, earlier) => {
+    const own = night.drinks.filter(({ atMs }) => atMs >= START);
+    const curveOf = (drinks) => estimateNight({ ...night, drinks: [...drinks, ...own] }).curve;
+    const [whole, cut] = [earlier, stillCounting(earlier, night, night.startMs)].map(curveOf);
+    const gaps = whole.map(({ bacPct }, index) => bacPct - (cut[index]?.bacPct ?? 0));
+    expect(largestGap(gaps)).toBeLessThan(1e-12);
   });
 });
 

@@ -18,7 +18,7 @@ test.each([
   [
     'an upward import',
     'lib/estimate/types.ts',
-    "export { RANGES } from '@/lib/night/limits';",
+    "export { gramsOf } from '@/lib/night/alcohol';",
     'import/no-restricted-paths',
   ],
   [
@@ -39,6 +39,7 @@ test.each([
     'export const now = Date.now();',
     'no-restricted-syntax',
   ],
+  ['local time from Date', 'app/root.tsx', 'void new Date(0).getHours();', 'no-restricted-syntax'],
   ['the network', 'app/root.tsx', "void globalThis.fetch('/');", 'no-restricted-syntax'],
   ['logging', 'hooks/useTick.ts', 'console.log(1);', 'no-console'],
 ])('the linter stops %s', (_, path, code, rule) => {

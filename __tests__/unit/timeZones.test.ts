@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import { historyItems } from '@/components/history/historyItems';
-import { ceilToLocalHour, latestOccurrence, nextOccurrence } from '@/lib/format/instants';
-import { formatDay, formatTime } from '@/lib/format/times';
+import { formatClockTime, formatDate, formatTime } from '@/lib/format/times';
+import { ceilToLocalHour, clockTimeOf, dayOf, instantOn, repeatOf } from '@/lib/time/localTime';
+import { latestOccurrence, nextOccurrence } from '@/lib/time/occurrences';
 import { HOUR, MINUTE } from '../helpers/samples';
-import { setTimeZone } from '../helpers/timeZone';
 import { createWorld } from '../helpers/world';
 
 /** Each with a moment to test around: a daylight-saving change, where the zone has one. */
@@ -22,7 +22,6 @@ const ZONES = [
 
 describe.each(ZONES)('in %s around %s', (zone, moment) => {
   const momentMs = Date.parse(moment);
-  beforeEach(() => setTimeZone(zone));
 
   test('a clock time means its nearest occurrence, as a walk minute by minute finds it', () => {
     const clock = new Intl.DateTimeFormat('en-GB', { timeZone: zone, timeStyle: 'short' });
@@ -34,16 +33,30 @@ describe.each(ZONES)('in %s around %s', (zone, moment) => {
       const text = [picked.hours, picked.minutes]
         .map((part) => String(part).padStart(2, '0'))
         .join(':');
-      expect(nextOccurrence(picked, minutes[now] + 40_000)).toBe(
+      expect(nextOccurrence(picked, minutes[now] + 40_000, zone)).toBe(
         minutes[readings.indexOf(text, now + 1)],
       );
-      expect(latestOccurrence(picked, minutes[now] + 40_000)).toBe(
+      expect(latestOccurrence(picked, minutes[now] + 40_000, zone)).toBe(
         minutes[readings.lastIndexOf(text, now)],
       );
-      expect(formatTime(minutes[now], true)).toBe(readings[now]);
+      expect(formatClockTime(minutes[now], { zone, clock24: true })).toBe(readings[now]);
     });
     fc.assert(property, { seed: 19, numRuns: 200 });
-    expect(clock.format(ceilToLocalHour(momentMs + 3 * HOUR + 1))).toMatch(/:00$/);
+    expect(clock.format(ceilToLocalHour(momentMs + 3 * HOUR + 1, zone))).toMatch(/:00$/);
+  });
+
+  test('a reading that occurs twice is marked, and a date and time lead back to their moment', () => {
+    const full = new Intl.DateTimeFormat('en-GB', {
+      timeZone: zone,
+      dateStyle: 'short',
+      timeStyle: 'short',
+    });
+    const moments = Array.from({ length: 100 }, (_, index) => momentMs + (index - 50) * 5 * MINUTE);
+    for (const ms of moments) {
+      const twin = moments.find((other) => other !== ms && full.format(other) === full.format(ms));
+      expect(repeatOf(ms, zone)).toBe(twin ? (twin > ms ? 'first' : 'second') : null);
+      expect([ms, twin]).toContain(instantOn(dayOf(ms, zone), clockTimeOf(ms, zone), zone));
+    }
   });
 
   test('the wait is 110 real minutes, and the night lasts 24 real hours', async () => {
@@ -63,16 +76,9 @@ describe.each(ZONES)('in %s around %s', (zone, moment) => {
   });
 });
 
-test('a change of zone mid-night changes how times read, and nothing else', async () => {
-  setTimeZone('Europe/London');
-  const world = await createWorld();
-  await world.plan();
-  await world.drink(2);
-  const { estimate } = world.forecast;
-  setTimeZone('Asia/Kolkata');
-  await world.restart();
-  expect(world.forecast.estimate).toEqual(estimate);
-  expect(formatTime(Date.parse(estimate.guidance.nextFitAt), false)).toBe('3:20\u00a0AM');
+test('times read in the zone that is named, whichever zone Date is in', () => {
+  const read = (zone) => formatTime(Date.parse('2027-01-08T21:50Z'), { zone, clock24: false });
+  expect(['Europe/London', 'Asia/Kolkata'].map(read)).toEqual(['9:50\u00a0PM', '3:20\u00a0AM']);
 });
 
 test('a clock set forward and back again gives the first answer again', async () => {
@@ -88,15 +94,16 @@ test('a clock set forward and back again gives the first answer again', async ()
 });
 
 test('a night is dated, and counted in a month, by its local start', async () => {
-  setTimeZone('America/New_York');
+  const zone = 'America/New_York';
   const world = await createWorld();
   await world.pastNight(Date.parse('2027-01-20T03:00Z'), 1);
   await world.pastNight(Date.parse('2027-02-01T03:00Z'), 3);
   await world.pastNight(Date.parse('2027-02-02T03:00Z'), 1);
-  const rows = historyItems(world.state.history.summaries);
+  const rows = historyItems(world.state.history, zone);
   expect(
     rows.map(
-      ({ night, month }) => `${formatDay(Date.parse(night.startAt))} ${month.kept}/${month.nights}`,
+      ({ night, month }) =>
+        `${formatDate(Date.parse(night.startAt), 'day', zone)} ${month.kept}/${month.nights}`,
     ),
   ).toEqual(['Mon 1 Feb 1/1', 'Sun 31 Jan 1/2', 'Tue 19 Jan 1/2']);
 });

@@ -1,8 +1,9 @@
 import { useId, type ReactElement } from 'react';
 import { Platform } from 'react-native';
-import Svg, { Circle, Defs, Line, LinearGradient, Path, Rect, Stop, Text } from 'react-native-svg';
+import Svg, { Circle, Line, Path, Rect, Text } from 'react-native-svg';
 import { useTheme } from '@/hooks/useTheme';
 import type { ColorName } from '@/types/theme';
+import { FadeGradient } from './FadeGradient';
 import type { ChartGeometry } from './geometry';
 import { FONT_SIZE, linePath, nearestOn } from './geometry/shapes';
 import type { Tag, TagKind } from './geometry/tags';
@@ -32,30 +33,22 @@ const TAG_TONES: Record<TagKind, ColorName> = {
   peak: 'accent',
   highSide: 'faint',
   max: 'danger',
-  end: 'second',
-  nextFit: 'warning',
 };
 
 export function ChartDrawing({ geometry, width, height }: Props): ReactElement {
   const { colors } = useTheme();
   const fadeId = useId();
-  const { plot, paths, maxY, endX, nextFitX, now, peak, tags } = geometry;
+  const { plot, paths, endX, now, peak, tags } = geometry;
   const { area } = plot;
   const across = (y: number): string =>
     linePath([
       { x: area.x, y },
       { x: area.x + area.width, y },
     ]);
-  const upright = { y1: area.y, y2: area.y + area.height, strokeWidth: 1.5 };
 
   return (
     <Svg width={width} height={height}>
-      <Defs>
-        <LinearGradient id={fadeId} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={colors.accent} stopOpacity={0.35} />
-          <Stop offset="1" stopColor={colors.accent} stopOpacity={0.02} />
-        </LinearGradient>
-      </Defs>
+      <FadeGradient id={fadeId} from={0.35} to={0.02} />
 
       <Path
         d={geometry.valueTicks.map(({ y }) => across(y)).join('')}
@@ -84,19 +77,20 @@ export function ChartDrawing({ geometry, width, height }: Props): ReactElement {
       <Path d={paths.fill} fill={`url(#${fadeId})`} />
       <Path
         testID="chart-max"
-        d={across(maxY)}
+        d={paths.max}
+        fill="none"
         stroke={colors.danger}
         strokeWidth={1.5}
         strokeDasharray="6 4"
       />
-      {endX !== null && <Line {...upright} x1={endX} x2={endX} stroke={colors.second} />}
-      {nextFitX !== null && (
+      {endX !== null && (
         <Line
-          {...upright}
-          x1={nextFitX}
-          x2={nextFitX}
-          stroke={colors.warning}
-          strokeDasharray="2 3"
+          testID="chart-end"
+          x1={endX}
+          x2={endX}
+          y1={area.y}
+          y2={area.y + area.height}
+          stroke={colors.outline}
         />
       )}
       <Path testID="chart-past" {...CURVE} d={paths.past} stroke={colors.accent} />

@@ -49,7 +49,7 @@ export function ChartScrubber({ plot, maxBacPct }: Props): ReactElement {
               ]}
             />
             <View testID="chart-reading" style={[styles.reading, ink]}>
-              <Text variant="row" tone="card">
+              <Text variant="caption" tone="card" allowFontScaling={false} style={styles.words}>
                 {CHART.reading(format.bac(reading.bacPct, maxBacPct), format.time(reading.tMs))}
               </Text>
             </View>
@@ -72,7 +72,8 @@ const styles = StyleSheet.create({
   reading: {
     alignSelf: 'center',
     paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.xs,
+    paddingVertical: 2,
     borderRadius: RADIUS.field,
   },
+  words: { fontWeight: '700' },
 });

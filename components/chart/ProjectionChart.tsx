@@ -1,15 +1,29 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CHART } from '@/constants/wording/chart';
-import { useFormat, type Format } from '@/hooks/useFormat';
-import { toMs } from '@/lib/format/instants';
-import { plannedEndMsOf, startMsOf } from '@/lib/night/clock';
-import { awaitedFitMs, type Forecast } from '@/lib/night/forecast';
+import { useFormat } from '@/hooks/useFormat';
+import type { BacPoint } from '@/lib/estimate';
+import type { Format } from '@/lib/format/userFormat';
+import { clamp } from '@/lib/math/range';
+import { intakeOf } from '@/lib/night/carryOver';
+import type { Forecast } from '@/lib/night/forecast';
+import { latestEndMs } from '@/lib/night/span';
+import { toMs } from '@/lib/time/instants';
 import { ChartDrawing } from './ChartDrawing';
 import { ChartScrubber } from './ChartScrubber';
 import { layOutChart } from './geometry';
 
-const HEIGHT = 204;
+const HEIGHT = 196;
+
+/** Tonight is paced by its current maximum. A past night shows each that it had. */
+function maximaOf({ night, input: { startMs } }: Forecast): BacPoint[] {
+  if (night.status === 'active') return [{ tMs: startMs, bacPct: night.maxBacPct }];
+  const changes = night.maxChanges.map(({ at, maxBacPct }) => ({
+    tMs: clamp(toMs(at), startMs, latestEndMs(night)),
+    bacPct: maxBacPct,
+  }));
+  return [{ tMs: startMs, bacPct: night.firstMaxBacPct }, ...changes];
+}
 
 function summarise({ night, estimate }: Forecast, format: Format): string {
   const max = format.bac(night.maxBacPct);
@@ -23,18 +37,16 @@ export function ProjectionChart({ forecast }: { forecast: Forecast }): ReactElem
   const format = useFormat();
   const [width, setWidth] = useState(0);
 
-  const { night, drinks, estimate } = forecast;
-  const active = night.status === 'active';
+  const { night, input, estimate } = forecast;
   const geometry = layOutChart({
     width,
     height: HEIGHT,
     estimate,
-    maxBacPct: night.maxBacPct,
-    startMs: startMsOf(night),
-    nowMs: active ? estimate.nowMs : null,
-    endMs: plannedEndMsOf(night),
-    nextFitMs: active ? awaitedFitMs(estimate) : null,
-    drinkTimesMs: drinks.map(({ consumedAt }) => toMs(consumedAt)),
+    maxima: maximaOf(forecast),
+    startMs: input.startMs,
+    nowMs: night.status === 'active' ? estimate.nowMs : null,
+    endMs: input.plannedEndMs,
+    drinkTimesMs: intakeOf(forecast, input.nowMs).map(({ atMs }) => atMs),
     format,
   });
 

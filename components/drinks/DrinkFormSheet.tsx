@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { useForm, useFormState, useWatch } from 'react-hook-form';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
@@ -8,88 +8,98 @@ import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { COMMON } from '@/constants/wording/common';
 import { DRINKS } from '@/constants/wording/drinks';
-import { useActions, useNowMs, useProfile } from '@/hooks/useAppState';
+import { useActions, useProfile } from '@/hooks/useAppState';
 import { useFormat } from '@/hooks/useFormat';
 import { useSave } from '@/hooks/useSave';
-import { drinkTimeRange } from '@/lib/night/drinks';
-import type { Forecast } from '@/lib/night/forecast';
-import { gramsOf, isUnusuallyLarge } from '@/lib/night/servings';
+import { formatGrams } from '@/lib/format/numbers';
+import { gramsOf } from '@/lib/night/alcohol';
+import { nameFits } from '@/lib/night/drinkNames';
+import { gramsDrunk } from '@/lib/night/drinks';
+import { drinkSlip } from '@/lib/night/slips';
+import { toMs } from '@/lib/time/instants';
 import type { Drink } from '@/types/records';
 import { DrinkFields } from './DrinkFields';
-import { readDrinkForm, type DrinkForm } from './drinkForm';
-import { useOverMax } from './useOverMax';
+import { readPortion, type DrinkForm } from './drinkForm';
+import { useDrinkTime } from './useDrinkTime';
+import type { Destination } from './usePlacement';
 
 interface Props {
-  forecast: Forecast;
+  destination: Destination;
   /** The drink being edited, if any. */
   drink?: Drink;
   initial: DrinkForm;
-  /** Gets what was typed and not saved, if anything. */
-  onClose: (unsaved?: DrinkForm) => void;
+  /** However the form goes, this gets what was typed and not saved, if anything. */
+  onLeave?: (unsaved?: DrinkForm) => void;
+  onClose: () => void;
 }
 
-export function DrinkFormSheet({ forecast, drink, initial, onClose }: Props): ReactElement {
-  const { night } = forecast;
+export function DrinkFormSheet(props: Props): ReactElement {
+  const { destination, drink, initial, onLeave, onClose } = props;
   const { addDrink, editDrink, deleteDrink } = useActions();
   const { standardDrinkGrams } = useProfile();
   const format = useFormat();
-  const timeRange = drinkTimeRange(night, useNowMs());
-  const overMax = useOverMax(forecast, drink);
   const { save, problem } = useSave();
   const [asking, setAsking] = useState(false);
+  const handedOver = useRef(false);
 
-  const form = useForm({ defaultValues: initial, mode: 'onChange' });
-  const { isValid } = useFormState({ control: form.control });
-  const values = useWatch({ control: form.control, compute: (all: DrinkForm) => all });
-  const entry = readDrinkForm(values);
-  const grams = entry ? gramsOf(entry) : 0;
-  const peak = entry && overMax({ atMs: entry.atMs ?? timeRange.max, grams });
+  const { control } = useForm({ defaultValues: initial });
+  const values = useWatch({ control, compute: (all: DrinkForm) => all });
+  const { field, when, waitFor } = useDrinkTime(
+    control,
+    destination,
+    drink && toMs(drink.consumedAt),
+  );
+  const portion = readPortion(values);
+  const resized = portion && (!drink || gramsOf(portion) !== gramsOf(drink));
+  const slip = resized ? drinkSlip(portion, standardDrinkGrams) : null;
+  const wait = portion && !drink && waitFor?.(gramsDrunk(portion));
+
+  const leave = useEffectEvent(() => onLeave?.(handedOver.current ? undefined : values));
+  useEffect(() => () => leave(), []);
 
   function store(): void {
-    if (!entry) return;
-    const { unit } = values.volume;
-    void save(
-      () => (drink ? editDrink(night, drink.id, entry, unit) : addDrink(night, entry, unit)),
-      onClose,
-    );
+    if (!portion || !when) return;
+    const entry = { ...portion, when, remember: true, typedIn: values.volume.unit };
+    const { log, occasion } = destination;
+    void save(async () => {
+      handedOver.current = true;
+      const result = await (drink
+        ? editDrink(drink, entry)
+        : addDrink(log.night.id, entry, occasion));
+      handedOver.current = result.ok;
+      return result;
+    }, onClose);
   }
 
   function submit(): void {
     Keyboard.dismiss();
-    if (grams !== drink?.gramsAlcohol && isUnusuallyLarge(grams, standardDrinkGrams))
-      setAsking(true);
+    if (slip) setAsking(true);
     else store();
   }
 
   const footer = (
     <>
-      <View>
-        <Text
-          testID="drink-grams"
-          variant={entry ? 'strong' : 'caption'}
-          tone={entry ? 'text' : 'faint'}
-        >
-          {entry ? format.alcohol(grams) : DRINKS.gramsPending}
+      <Text testID="drink-grams" variant="row" tone={portion ? 'text' : 'faint'}>
+        {portion ? format.alcohol(gramsDrunk(portion)) : DRINKS.gramsPending}
+      </Text>
+      {wait && (
+        <Text testID="drink-wait" variant="row" tone="second" style={styles.wait}>
+          {wait}
         </Text>
-        {peak && (
-          <Text variant="row" tone="danger">
-            {DRINKS.overMax(peak)}
-          </Text>
-        )}
-      </View>
+      )}
       <View style={styles.buttons}>
         {drink && (
           <Button
             look="quietDanger"
             label={DRINKS.delete}
             testID="drink-delete"
-            onPress={() => save(() => deleteDrink(night, drink.id), onClose)}
+            onPress={() => save(() => deleteDrink(drink), onClose)}
           />
         )}
         <Button
           label={COMMON.save}
           testID="drink-save"
-          disabled={!isValid}
+          disabled={!portion || !when || !nameFits(values.name)}
           onPress={submit}
           style={styles.save}
         />
@@ -97,10 +107,13 @@ export function DrinkFormSheet({ forecast, drink, initial, onClose }: Props): Re
     </>
   );
 
-  const question = asking && (
+  const question = asking && slip && portion && (
     <Dialog
-      title={DRINKS.unusualTitle}
-      message={DRINKS.unusualMessage(format.alcohol(grams))}
+      title={DRINKS.slipTitles[slip]}
+      message={DRINKS.slipMessage(
+        format.size(portion, values.volume.unit),
+        formatGrams(gramsOf(portion)),
+      )}
       confirmLabel={COMMON.save}
       problem={problem}
       onConfirm={store}
@@ -111,17 +124,19 @@ export function DrinkFormSheet({ forecast, drink, initial, onClose }: Props): Re
   return (
     <Sheet
       title={drink ? DRINKS.editTitle : DRINKS.custom}
-      onClose={() => onClose(values)}
+      onClose={onClose}
       footer={footer}
-      problem={asking ? undefined : problem}
+      problem={problem}
       dialog={question}
     >
-      <DrinkFields form={form} timeRange={timeRange} />
+      <DrinkFields control={control} />
+      {field}
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
+  wait: { marginTop: -SPACE.sm },
   buttons: { flexDirection: 'row', gap: SPACE.sm },
   save: { flex: 1 },
 });

@@ -5,8 +5,8 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { DRINKS } from '@/constants/wording/drinks';
 import { useFormat } from '@/hooks/useFormat';
-import { toMs } from '@/lib/format/instants';
 import { formatGrams } from '@/lib/format/numbers';
+import { toMs } from '@/lib/time/instants';
 import type { Drink } from '@/types/records';
 import type { ColorName } from '@/types/theme';
 import { servingIcon } from './servingIcon';
@@ -56,13 +56,15 @@ interface RowProps extends Pick<Props, 'onEdit'> {
 
 const DrinkRow = memo(function DrinkRow({ drink, divided, onEdit }: RowProps): ReactElement {
   const format = useFormat();
+  const size = format.size(drink);
+  const drunk = drink.share < 1 ? DRINKS.partOf(DRINKS.shares.get(drink.share), size) : size;
   return (
     <Row
       testID="drink-row"
       icon={servingIcon(drink)}
       title={drink.name}
-      value={format.time(toMs(drink.consumedAt))}
-      caption={`${format.size(drink)} · ${formatGrams(drink.gramsAlcohol)}`}
+      value={format.datedTime(toMs(drink.consumedAt))}
+      caption={`${drunk} · ${formatGrams(drink.gramsAlcohol)}`}
       divided={divided}
       onPress={onEdit && (() => onEdit(drink))}
     />

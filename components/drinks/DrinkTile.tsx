@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
@@ -7,68 +7,103 @@ import { RADIUS, SPACE } from '@/constants/theme';
 import { DRINKS } from '@/constants/wording/drinks';
 import { useFormat } from '@/hooks/useFormat';
 import { useTheme } from '@/hooks/useTheme';
-import { formatGrams } from '@/lib/format/numbers';
-import { gramsOf } from '@/lib/night/servings';
+import { formatAmount, formatGrams } from '@/lib/format/numbers';
+import type { Format } from '@/lib/format/userFormat';
+import { gramsOf } from '@/lib/night/alcohol';
+import type { Tile } from '@/lib/night/servings';
 import type { Serving } from '@/types/records';
 import { servingIcon } from './servingIcon';
+import type { WaitFor } from './usePlacement';
 
-interface Props {
-  serving: Serving;
-  /** The peak that it would lead to, if that is above the maximum. */
-  overMax: string | null;
-  onPress: () => void;
-  testID: string;
+/** What all the tiles of a sheet share. */
+export interface TileProps {
+  waitFor: WaitFor | null;
+  /** The text is much enlarged, so only what is needed to choose is shown. */
+  terse: boolean;
+  onLog: (serving: Serving) => void;
 }
 
-/** Two to a line on any phone, and one once the text is much enlarged. */
-const NARROWEST_TILE = 136;
+interface GridProps extends TileProps {
+  tiles: Tile[];
+  /** They stand under a heading that gives their kind and strength. */
+  sizesOnly?: boolean;
+}
 
-export function DrinkTile({ serving, overMax, onPress, testID }: Props): ReactElement {
+export function TileGrid({ tiles, ...shared }: GridProps): ReactElement {
+  const inThirds = shared.sizesOnly && !shared.terse && tiles.length === 3;
+  return (
+    <View style={styles.grid}>
+      {tiles.map((tile) => (
+        <DrinkTile key={tile.id} tile={tile} inThirds={inThirds} {...shared} />
+      ))}
+    </View>
+  );
+}
+
+function describe({ serving, asSpirit }: Tile, format: Format): string {
+  const size = asSpirit
+    ? DRINKS.asSpirit(
+        format.volume(Math.round(asSpirit.volumeMl)),
+        formatAmount(asSpirit.abvPct, 'abv'),
+      )
+    : format.size(serving);
+  return `${size}\n${format.briefAlcohol(gramsOf(serving))}`;
+}
+
+function DrinkTile(
+  props: Omit<GridProps, 'tiles'> & { tile: Tile; inThirds?: boolean },
+): ReactElement {
+  const { tile, inThirds, sizesOnly, waitFor, terse, onLog } = props;
   const { colors } = useTheme();
   const format = useFormat();
-  const flexBasis = NARROWEST_TILE * Math.max(1, useWindowDimensions().fontScale);
+  const { serving } = tile;
   const grams = gramsOf(serving);
+  const volume = format.volume(serving.volumeMl);
+  const sizeDetail = terse ? volume : `${volume} · ${formatGrams(grams)}`;
+  const detail = sizesOnly ? sizeDetail : !terse && describe(tile, format);
   return (
     <Tappable
-      testID={testID}
-      onPress={onPress}
-      style={[styles.tile, { flexBasis, backgroundColor: colors.fill }]}
+      testID={tile.id}
+      onPress={() => onLog(serving)}
+      style={[styles.tile, inThirds && styles.third, { backgroundColor: colors.fill }]}
     >
-      <View style={styles.name}>
-        <Icon name={servingIcon(serving)} size={26} />
-        <Text variant="strong">{serving.name}</Text>
-      </View>
-      <Text variant="caption" tone="faint">
-        {`${format.size(serving)}\n${formatGrams(grams)} · ${DRINKS.standardShort(format.standardDrinks(grams))}`}
+      {!sizesOnly && !terse && <Icon name={servingIcon(serving)} style={styles.icon} />}
+      <Text variant="strong" style={styles.name}>
+        {tile.label}
       </Text>
-      {overMax && (
-        <Text variant="caption" tone="danger" style={styles.warning}>
-          {DRINKS.overMax(overMax)}
+      {detail && (
+        <Text variant="caption" tone="faint">
+          {detail}
         </Text>
       )}
+      {waitFor && <WaitLine>{waitFor(grams)}</WaitLine>}
     </Tappable>
   );
 }
 
-export function TileGrid({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.grid}>{children}</View>;
+/** It keeps its line when there is no wait, so that no tile moves as the minutes pass. */
+export function WaitLine({ children = '\u00a0' }: { children?: string }): ReactElement {
+  return (
+    <Text variant="caption" style={styles.wait}>
+      {children}
+    </Text>
+  );
 }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   tile: {
     flexGrow: 1,
-    flexShrink: 1,
+    flexBasis: '45%',
     gap: 2,
-    padding: 10,
+    padding: SPACE.sm,
+    paddingLeft: 10,
+    paddingRight: 6,
     borderRadius: RADIUS.button,
   },
-  name: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 6,
-    marginBottom: 2,
-  },
-  warning: { fontWeight: '700' },
+  // The largest at which "Cocktail" still fits a small phone with its text doubled.
+  name: { fontSize: 16 },
+  third: { flexBasis: 110 },
+  wait: { fontWeight: '700' },
+  icon: { position: 'absolute', top: 6, right: 6 },
 });

@@ -1,47 +1,102 @@
 import type { ReactElement } from 'react';
-import { Choice } from '@/components/ui/Choice';
-import { Section } from '@/components/ui/Section';
+import { StyleSheet, View } from 'react-native';
+import { AgoChoice } from '@/components/ui/AgoChoice';
+import { Button } from '@/components/ui/Button';
+import { SpokenText, Text } from '@/components/ui/Text';
+import { SPACE } from '@/constants/theme';
 import { MINUTE_MS } from '@/constants/time';
-import { COMMON } from '@/constants/wording/common';
+import { AGO_LABELS } from '@/constants/wording/common';
 import { DRINKS } from '@/constants/wording/drinks';
 import { useFormat } from '@/hooks/useFormat';
 import { formatDuration } from '@/lib/format/times';
-import type { Range } from '@/lib/format/units';
+import { clamp } from '@/lib/math/range';
+import { movesStart, type Placement, type When } from '@/lib/night/placement';
 
 interface Props {
-  /** When the drink may have been had. */
-  range: Range;
-  active: boolean;
-  agoMs: number;
-  onChange: (agoMs: number) => void;
+  when: When;
+  placement: Placement;
+  onChange: (when: When) => void;
 }
 
-const OFFSETS_MS = [15, 30, 60].map((minutes) => minutes * MINUTE_MS);
+export function WhenChoice(props: Props): ReactElement {
+  return (
+    <View style={styles.choice}>
+      {props.placement.occasion === 'forgotten' ? (
+        <TimeSteps {...props} />
+      ) : (
+        <HowLongAgo {...props} />
+      )}
+    </View>
+  );
+}
 
-export function WhenChoice({ range, active, agoMs, onChange }: Props): ReactElement {
+function HowLongAgo({ when, placement, onChange }: Props): ReactElement {
   const format = useFormat();
-  const earlier = OFFSETS_MS.map((offsetMs) => ({
-    value: offsetMs,
-    label: formatDuration(offsetMs),
-    caption: active ? DRINKS.ago : DRINKS.earlier,
-    disabled: range.max - offsetMs < range.min,
-    testID: `ago-${offsetMs / MINUTE_MS}`,
-  }));
+  const { atMs, range } = placement;
+  const agoMs = 'agoMs' in when ? when.agoMs : range.max - atMs;
 
-  function hint(): string | undefined {
-    if (!active) return DRINKS.endedAt(format.time(range.max));
-    const someTooEarly = earlier.some(({ disabled }) => disabled);
-    return someTooEarly ? DRINKS.beforeStart(format.time(range.min)) : undefined;
+  function outcome(): string {
+    if (agoMs === 0) return DRINKS.whenHint;
+    const time = format.time(Math.min(atMs, range.max));
+    if (atMs > range.max - agoMs) return DRINKS.logsAtLimit(time);
+    return movesStart(placement) ? DRINKS.logsAtStart(time) : DRINKS.logsAt(time);
   }
 
   return (
-    <Section title={DRINKS.when} hint={hint()}>
-      <Choice
+    <>
+      <AgoChoice
+        withNow
         label={DRINKS.when}
-        options={[{ value: 0, label: active ? COMMON.now : DRINKS.atEnd }, ...earlier]}
-        value={agoMs}
-        onChange={onChange}
+        agoMs={agoMs}
+        onChange={(ms) => onChange({ agoMs: ms })}
       />
-    </Section>
+      <Text testID="drink-when" role="status" variant="caption" tone={agoMs ? 'text' : 'faint'}>
+        {outcome()}
+      </Text>
+    </>
   );
 }
+
+const STEPS = [
+  ['earlier', 60],
+  ['earlier', 15],
+  ['later', 15],
+  ['later', 60],
+] as const;
+
+function TimeSteps({ placement: { atMs, range }, onChange }: Props): ReactElement {
+  const format = useFormat();
+  return (
+    <>
+      <SpokenText testID="drink-when" variant="strong" centered>
+        {`${format.date(atMs, 'day')}, ${format.time(atMs)}`}
+      </SpokenText>
+      <View style={styles.steps}>
+        {STEPS.map(([way, minutes]) => {
+          const stepMs = minutes * MINUTE_MS;
+          const nextMs = clamp(atMs + (way === 'later' ? stepMs : -stepMs), range.min, range.max);
+          return (
+            <Button
+              key={way + minutes}
+              small
+              inPlace
+              look="quiet"
+              label={(way === 'later' ? '+' : '−') + AGO_LABELS[minutes]}
+              aria-label={DRINKS[way](formatDuration(stepMs))}
+              testID={`${way}-${minutes}`}
+              disabled={nextMs === atMs}
+              onPress={() => onChange({ atMs: nextMs })}
+              style={styles.step}
+            />
+          );
+        })}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  choice: { gap: 6 },
+  steps: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
+  step: { flexGrow: 1, paddingHorizontal: 2 },
+});

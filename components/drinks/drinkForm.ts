@@ -1,15 +1,24 @@
 import type { TimeValue } from '@/components/ui/TimeField';
+import { RANGES } from '@/constants/limits';
+import { TIME_PROBLEMS } from '@/constants/wording/common';
 import { readAmount, storedAmount, typedAmount, type Amount } from '@/lib/format/amount';
-import { toMs } from '@/lib/format/instants';
-import type { DrinkEntry } from '@/lib/night/drinks';
-import { RANGES } from '@/lib/night/limits';
+import type { Format } from '@/lib/format/userFormat';
+import type { Portion } from '@/lib/night/drinks';
+import type { Placement } from '@/lib/night/placement';
+import { toMs } from '@/lib/time/instants';
 import type { Drink, VolumeUnit } from '@/types/records';
+
+interface DrinkTime extends TimeValue {
+  /** The user has agreed that the night starts at this time, if it is earlier. */
+  movesStart?: boolean;
+}
 
 export interface DrinkForm {
   name: string;
   volume: Amount<VolumeUnit>;
   abv: Amount<'abv'>;
-  time: TimeValue;
+  share: number;
+  time: DrinkTime;
 }
 
 export function emptyDrinkForm(unit: VolumeUnit): DrinkForm {
@@ -17,6 +26,7 @@ export function emptyDrinkForm(unit: VolumeUnit): DrinkForm {
     name: '',
     volume: typedAmount('', unit),
     abv: typedAmount('', 'abv'),
+    share: 1,
     time: { ms: null },
   };
 }
@@ -26,15 +36,32 @@ export function drinkFormOf(drink: Drink, unit: VolumeUnit): DrinkForm {
     name: drink.name,
     volume: storedAmount(drink.volumeMl, unit),
     abv: storedAmount(drink.abvPct, 'abv'),
+    share: drink.share,
     time: { ms: toMs(drink.consumedAt) },
   };
 }
 
 /** Null until both numbers are valid. */
-export function readDrinkForm({ name, volume, abv, time }: DrinkForm): DrinkEntry | null {
+export function readPortion({ name, volume, abv, share }: DrinkForm): Portion | null {
   const volumeMl = readAmount(volume, RANGES.volumeMl).value;
   const abvPct = readAmount(abv, RANGES.abvPct).value;
-  return volumeMl === undefined || abvPct === undefined
-    ? null
-    : { name, volumeMl, abvPct, atMs: time.ms };
+  return volumeMl === undefined || abvPct === undefined ? null : { name, volumeMl, abvPct, share };
+}
+
+/** Why the night cannot stretch to that time, if it cannot. */
+export function outOfReach(
+  placement: Placement,
+  format: Format,
+  nowMs: number,
+): string | undefined {
+  const { occasion, range, atMs } = placement;
+  if (atMs > range.max) {
+    return atMs > nowMs
+      ? TIME_PROBLEMS.notYet
+      : TIME_PROBLEMS.outsidePastNight('latest', format.datedTime(range.max));
+  }
+  if (atMs >= range.min) return undefined;
+  return occasion === 'forgotten'
+    ? TIME_PROBLEMS.outsidePastNight('earliest', format.datedTime(range.min))
+    : TIME_PROBLEMS.tooEarlyTonight(format.datedTime(range.min));
 }

@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/ui/Icon';
-import { SERVING_NAMES } from '@/constants/wording/drinks';
+import { SERVING_NAMES } from '@/constants/wording/servings';
 import type { Serving } from '@/types/records';
 
 /** Mostly by strength, so that a typed drink gets a fitting icon too. */

@@ -1,33 +1,32 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { HISTORY } from '@/constants/wording/history';
 import { useFormat } from '@/hooks/useFormat';
-import { formatDay, formatMonth } from '@/lib/format/times';
-import { startMsOf } from '@/lib/night/clock';
-import type { EndedNight } from '@/types/records';
+import { startMsOf } from '@/lib/night/span';
 import type { HistoryItem } from './historyItems';
-import { verdictOf } from './verdict';
+import { NightRow } from './NightRow';
 
 interface Props {
   item: HistoryItem;
-  onOpen: (night: EndedNight) => void;
+  onOpen: (nightId: string) => void;
 }
 
 /** One night, under its month's header if it is that month's newest. */
 export const HistoryRow = memo(function HistoryRow({ item, onOpen }: Props): ReactElement {
-  const { night, drinkCount, month, first, last } = item;
+  const { night, month, first, last, sharesDate } = item;
   const format = useFormat();
-  const verdict = verdictOf(night);
   return (
     <>
       {first && (
-        <View style={styles.month}>
+        <View testID="history-month" style={styles.month}>
           <Text role="heading" aria-level={2} variant="label" tone="onGround">
-            {formatMonth(month.ms)}
+            {format.date(startMsOf(night), 'month')}
+          </Text>
+          <Text variant="caption" tone="onGroundFaint">
+            {format.alcohol(month.grams)}
           </Text>
           <Text variant="caption" tone="onGroundFaint">
             {HISTORY.monthKept(month.kept, month.nights)}
@@ -35,15 +34,11 @@ export const HistoryRow = memo(function HistoryRow({ item, onOpen }: Props): Rea
         </View>
       )}
       <Card style={[!first && styles.joinedAbove, !last && styles.joinedBelow]}>
-        <Row
+        <NightRow
           testID="history-row"
-          icon={verdict.icon}
-          iconTone={verdict.tone}
-          title={formatDay(startMsOf(night))}
-          value={`${HISTORY.peak} ${format.bac(night.peakBacPct, night.maxBacPct)}`}
-          caption={`${HISTORY.drinkCount(drinkCount)} · ${verdict.text}`}
+          withTime={sharesDate}
           divided={!first}
-          onPress={() => onOpen(night)}
+          {...{ night, onOpen }}
         />
       </Card>
     </>

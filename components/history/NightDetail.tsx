@@ -1,48 +1,57 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProjectionChart } from '@/components/chart/ProjectionChart';
+import { createDraftKeeper } from '@/components/drinks/drafts';
+import { DrinkFlow, type DrinkTask } from '@/components/drinks/DrinkFlow';
 import { DrinkList } from '@/components/drinks/DrinkList';
-import { DrinkSheet, type DrinkTarget } from '@/components/drinks/DrinkSheet';
-import { UndoBar } from '@/components/drinks/UndoBar';
+import { UndoBar, useDrinkDeed } from '@/components/drinks/UndoBar';
 import { Button } from '@/components/ui/Button';
-import { Dialog } from '@/components/ui/Dialog';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Note } from '@/components/ui/Note';
 import { Panel } from '@/components/ui/Panel';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { HISTORY } from '@/constants/wording/history';
-import { useActions } from '@/hooks/useAppState';
-import { useForecast } from '@/hooks/useForecast';
+import { TONIGHT } from '@/constants/wording/tonight';
+import { useActions, useLogs, useNowMs, useProfile } from '@/hooks/useAppState';
 import { useFormat } from '@/hooks/useFormat';
 import { useSave } from '@/hooks/useSave';
-import { formatDate } from '@/lib/format/times';
-import { startMsOf } from '@/lib/night/clock';
+import { resumableLog, sameBody } from '@/lib/night/ending';
+import { forecastNight } from '@/lib/night/forecast';
+import { startMsOf } from '@/lib/night/span';
 import type { EndedNight, NightLog } from '@/types/records';
+import { ApplyProfileDialog, DeleteNightDialog } from './NightDialogs';
 import { NightFacts } from './NightFacts';
-import { verdictOf } from './verdict';
+import { describeVerdict } from './verdict';
 
 interface Props {
   logs: NightLog[];
   log: NightLog<EndedNight>;
+  opensEditing: boolean;
   onBack: () => void;
 }
 
-export function NightDetail({ logs, log, onBack }: Props): ReactElement {
+export function NightDetail({ logs, log, opensEditing, onBack }: Props): ReactElement {
   const { night, drinks } = log;
-  const forecast = useForecast(logs, log);
+  const nightId = night.id;
+  const profile = useProfile();
+  const nowMs = useNowMs();
   const format = useFormat();
-  const { deleteNight } = useActions();
+  const { resumeNight } = useActions();
   const { save, problem } = useSave();
-  const [editing, setEditing] = useState(false);
-  const [deleting, setDeleting] = useState(false);
-  const [drinkTarget, setDrinkTarget] = useState<DrinkTarget>(null);
-  const verdict = verdictOf(night);
+  const deed = useDrinkDeed(nightId);
+  const canResume = resumableLog(useLogs(), nowMs)?.night.id === nightId;
+  const [drafts] = useState(createDraftKeeper);
+  const [editing, setEditing] = useState(opensEditing);
+  const [overlay, setOverlay] = useState<'delete' | 'profile' | DrinkTask | null>(null);
+  const close = (): void => setOverlay(null);
+  const forecast = forecastNight(logs, log, profile, nowMs);
 
   const footer = (
     <>
-      <UndoBar nightId={night.id} />
-      <View style={styles.buttons}>
+      {deed && <UndoBar deed={deed} />}
+      <ButtonRow>
         {editing && (
           <Button
             small
@@ -50,8 +59,7 @@ export function NightDetail({ logs, log, onBack }: Props): ReactElement {
             icon="add"
             label={HISTORY.addForgotten}
             testID="night-add-drink"
-            onPress={() => setDrinkTarget('new')}
-            style={styles.button}
+            onPress={() => setOverlay({ nightId, occasion: 'forgotten' })}
           />
         )}
         <Button
@@ -59,31 +67,22 @@ export function NightDetail({ logs, log, onBack }: Props): ReactElement {
           label={editing ? HISTORY.done : HISTORY.editDrinks}
           testID="night-edit"
           onPress={() => setEditing(!editing)}
-          style={styles.button}
         />
-      </View>
+      </ButtonRow>
     </>
   );
 
   return (
     <>
-      <Panel aboveTabBar title={formatDate(startMsOf(night))} onBack={onBack} footer={footer}>
-        <View style={styles.peak}>
-          <View accessible testID="night-peak">
-            <Text variant="caption" tone="faint">
-              {night.peakBacPct > 0
-                ? HISTORY.peakAt(format.time(forecast.estimate.peakAtMs))
-                : HISTORY.estimatedPeak}
-            </Text>
-            <Text variant="number">{format.bac(night.peakBacPct, night.maxBacPct)}</Text>
-          </View>
-          <Note icon={verdict.icon} tone={verdict.tone}>
-            {verdict.text}
-          </Note>
+      <Panel
+        aboveTabBar
+        title={format.date(startMsOf(night), 'full')}
+        {...{ onBack, footer, problem }}
+      >
+        <View>
+          <Peak night={night} atMs={forecast.estimate.peakAtMs} />
+          <ProjectionChart forecast={forecast} />
         </View>
-        <ProjectionChart forecast={forecast} />
-        {/* While editing, the drinks move up beside the chart that they change. */}
-        {!editing && <NightFacts night={night} forecast={forecast} />}
         <Section
           title={HISTORY.drinks}
           hint={editing && drinks.length > 0 ? HISTORY.editHint : undefined}
@@ -92,31 +91,62 @@ export function NightDetail({ logs, log, onBack }: Props): ReactElement {
             fill="fill"
             drinks={drinks}
             empty={HISTORY.noDrinks}
-            onEdit={editing ? setDrinkTarget : undefined}
+            onEdit={editing ? (drink) => setOverlay({ nightId, drink }) : undefined}
           />
         </Section>
+        <NightFacts night={night} forecast={forecast} />
+        {!sameBody(night, profile) && (
+          <Button
+            small
+            look="quiet"
+            label={HISTORY.applyProfile}
+            testID="night-profile"
+            onPress={() => setOverlay('profile')}
+          />
+        )}
+        {canResume && (
+          <Button
+            small
+            look="quiet"
+            label={TONIGHT.resume}
+            testID="detail-resume"
+            onPress={() => save(resumeNight)}
+          />
+        )}
         <Button
           small
           look="quietDanger"
           label={HISTORY.deleteNight}
           testID="night-delete"
-          onPress={() => setDeleting(true)}
+          onPress={() => setOverlay('delete')}
         />
       </Panel>
 
-      <DrinkSheet forecast={forecast} target={drinkTarget} onClose={() => setDrinkTarget(null)} />
-      {deleting && (
-        <Dialog
-          destructive
-          title={HISTORY.deleteTitle}
-          message={HISTORY.deleteMessage}
-          confirmLabel={HISTORY.deleteNight}
-          problem={problem}
-          onConfirm={() => save(() => deleteNight(night), onBack)}
-          onCancel={() => setDeleting(false)}
-        />
+      {overlay === 'delete' && <DeleteNightDialog night={night} onClose={close} />}
+      {overlay === 'profile' && <ApplyProfileDialog night={night} onClose={close} />}
+      {overlay && typeof overlay === 'object' && (
+        <DrinkFlow task={overlay} drafts={drafts} onClose={close} />
       )}
     </>
+  );
+}
+
+function Peak({ night, atMs }: { night: EndedNight; atMs: number }): ReactElement {
+  const format = useFormat();
+  const verdict = describeVerdict(night, format);
+  const ownPeak = night.peakBacPct > 0 ? HISTORY.peakAt(format.time(atMs)) : HISTORY.estimatedPeak;
+  return (
+    <View style={styles.peak}>
+      <View accessible testID="night-peak" style={styles.figure}>
+        <Text variant="caption" tone="faint">
+          {night.peakCarriedIn ? HISTORY.peakCarriedIn : ownPeak}
+        </Text>
+        <Text variant="number">{format.bac(night.peakBacPct, night.judgedMaxBacPct)}</Text>
+      </View>
+      <Note icon={verdict.icon} tone={verdict.tone}>
+        {verdict.text}
+      </Note>
+    </View>
   );
 }
 
@@ -128,6 +158,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACE.md,
   },
-  buttons: { flexDirection: 'row', gap: SPACE.sm },
-  button: { flex: 1 },
+  figure: { flexShrink: 1 },
 });

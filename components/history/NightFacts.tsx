@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
-import { Facts } from '@/components/ui/Facts';
+import { Facts, type Fact } from '@/components/ui/Facts';
 import { MINUTE_MS } from '@/constants/time';
 import { HISTORY } from '@/constants/wording/history';
 import { PLAN } from '@/constants/wording/plan';
 import { PROFILE } from '@/constants/wording/profile';
 import { SETTINGS } from '@/constants/wording/settings';
 import { useFormat } from '@/hooks/useFormat';
-import { exceeds } from '@/lib/estimate';
-import { toMs } from '@/lib/format/instants';
-import { formatDay, formatDuration } from '@/lib/format/times';
-import type { Forecast } from '@/lib/night/forecast';
-import { totalGrams } from '@/lib/night/servings';
+import { formatDuration } from '@/lib/format/times';
+import { carriedIn, type Forecast } from '@/lib/night/forecast';
+import { toMs } from '@/lib/time/instants';
 import type { EndedNight, IsoTime } from '@/types/records';
 
 interface Props {
@@ -19,22 +17,37 @@ interface Props {
 }
 
 export function NightFacts({ night, forecast }: Props): ReactElement {
-  const { drinks, estimate, carriedPct } = forecast;
-  const { maxBacPct, firstMaxBacPct, maxRaisedAt } = night;
+  const { maxChanges, maxRaisedAt, minutesAboveMax } = night;
   const format = useFormat();
-  const when = (time: IsoTime): string => `${formatDay(toMs(time))}, ${format.time(toMs(time))}`;
-  const aboveMs = estimate.minutesAboveMax * MINUTE_MS;
+  const time = (at: IsoTime): string => format.time(toMs(at));
+  const when = (at: IsoTime): string => `${format.date(toMs(at), 'day')}, ${time(at)}`;
+  const carried = carriedIn(forecast);
+  const changes = maxChanges.map(({ at, maxBacPct }): Fact => [
+    HISTORY.maximumFrom(time(at)),
+    format.bac(maxBacPct),
+  ]);
   return (
     <>
       <Facts
         testID="night-facts"
         of={[
-          [HISTORY.alcohol, format.alcohol(totalGrams(drinks))],
-          exceeds(carriedPct, 0) && [HISTORY.carried, format.bac(carriedPct, 0)],
-          [HISTORY.maximum, format.bac(maxBacPct)],
-          firstMaxBacPct !== maxBacPct && [HISTORY.firstMaximum, format.bac(firstMaxBacPct)],
-          maxRaisedAt !== null && [HISTORY.raised, HISTORY.at(format.time(toMs(maxRaisedAt)))],
-          [HISTORY.timeAbove, aboveMs > 0 ? formatDuration(aboveMs) : HISTORY.none],
+          [HISTORY.alcohol, format.alcohol(night.totalGrams)],
+          carried !== null && [
+            HISTORY.carried,
+            format.bac(carried.bacPct, 0) + (carried.comingPeak ? HISTORY.stillRising : ''),
+          ],
+          [
+            changes.length > 0 ? HISTORY.firstMaximum : HISTORY.maximum,
+            format.bac(night.firstMaxBacPct),
+          ],
+          ...changes,
+          // Data from the first release knows of a raise that was taken back only by its time.
+          changes.length === 0 &&
+            maxRaisedAt !== null && [HISTORY.raised, HISTORY.at(time(maxRaisedAt))],
+          [
+            HISTORY.timeAbove,
+            minutesAboveMax > 0 ? formatDuration(minutesAboveMax * MINUTE_MS) : HISTORY.none,
+          ],
         ]}
       />
       <Facts

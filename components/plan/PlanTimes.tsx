@@ -1,109 +1,113 @@
-import type { ReactElement } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { AgoChoice } from '@/components/ui/AgoChoice';
 import { Choice } from '@/components/ui/Choice';
 import { Section } from '@/components/ui/Section';
 import { TimeField } from '@/components/ui/TimeField';
 import { HOUR_MS } from '@/constants/time';
-import { COMMON, TIME_PROBLEMS } from '@/constants/wording/common';
+import { COMMON } from '@/constants/wording/common';
 import { PLAN } from '@/constants/wording/plan';
-import { useAppState, useNowMs, useProfile } from '@/hooks/useAppState';
 import { useFormat } from '@/hooks/useFormat';
-import { ceilToLocalHour, latestOccurrence, nextOccurrence } from '@/lib/format/instants';
 import { formatDuration, formatNearbyDay } from '@/lib/format/times';
-import { within } from '@/lib/format/units';
-import { endProblem, startRange, type Plan } from '@/lib/night/plan';
-import type { ActiveNight } from '@/types/records';
+import { timeOfEnd, timeTonight } from '@/lib/night/clockTimes';
+import { ceilToLocalHour } from '@/lib/time/localTime';
+import type { Range } from '@/types/range';
 import type { PlanForm } from './planForm';
 
 interface Props {
-  form: UseFormReturn<PlanForm>;
-  plan: Plan;
-  current?: ActiveNight;
+  control: Control<PlanForm>;
+  nowMs: number;
+  error?: string;
 }
 
 const FIRST_OFFER_MS = { end: 3 * HOUR_MS, start: HOUR_MS };
 
-function howFarOff(ms: number, nowMs: number): string {
+function howFarOff(ms: number, nowMs: number, zone: string): string {
   const hint = ms > nowMs ? PLAN.ahead : PLAN.ago;
-  return hint(formatNearbyDay(ms, nowMs), formatDuration(Math.abs(ms - nowMs)));
+  return hint(formatNearbyDay(ms, nowMs, zone), formatDuration(Math.abs(ms - nowMs)));
 }
 
-export function PlanEnd({ form, plan, current }: Props): ReactElement {
-  const { clock24 } = useProfile();
-  const nowMs = useNowMs();
-  const endMs = plan.plannedEndMs;
-  const problem = endProblem(plan, nowMs, current);
+export function PlanEnd({ control, nowMs, error }: Props): ReactElement {
+  const face = useFormat();
+  const { value, onChange } = useController({ control, name: 'end' }).field;
+  const [appears, setAppears] = useState(false);
 
   function choose(timed: boolean): void {
-    const ms = timed ? (endMs ?? ceilToLocalHour(nowMs + FIRST_OFFER_MS.end)) : null;
-    form.setValue('end', { ms }, { shouldValidate: true });
+    const offerMs = ceilToLocalHour(nowMs + FIRST_OFFER_MS.end, face.zone);
+    setAppears(true);
+    onChange({ ms: timed ? (value.ms ?? offerMs) : null });
   }
 
   return (
     <Section title={PLAN.end}>
       <Choice
+        rearranges
         label={PLAN.end}
         options={[
           { value: false, label: PLAN.openEnded, testID: 'plan-open-ended' },
           { value: true, label: PLAN.setEnd, testID: 'plan-set-end' },
         ]}
-        value={endMs !== null}
+        value={value.ms !== null}
         onChange={choose}
       />
-      <TimeField
-        form={form}
-        name="end"
-        label={PLAN.endsAt}
-        testID="plan-end-time"
-        clock24={clock24}
-        shownMs={endMs}
-        hint={(ms) => howFarOff(ms, nowMs)}
-        error={problem ? PLAN[problem] : undefined}
-        resolve={(time) => nextOccurrence(time, nowMs)}
-      />
+      {value.ms !== null && (
+        <TimeField
+          label={PLAN.endsAt}
+          testID="plan-end-time"
+          shownMs={value.ms}
+          hint={howFarOff(value.ms, nowMs, face.zone)}
+          meaning={timeOfEnd(nowMs, face.zone)}
+          {...{ face, value, error, appears, onChange }}
+        />
+      )}
     </Section>
   );
 }
 
-export function PlanStart({ form, plan: { startMs }, current }: Props): ReactElement {
-  const { clock24 } = useProfile();
-  const format = useFormat();
-  const nowMs = useNowMs();
-  const range = startRange(
-    useAppState(({ recent }) => recent),
-    nowMs,
-  );
-  const outOfRange = `${TIME_PROBLEMS.between(format.time(range.min), format.time(range.max))} ${PLAN.startLimit}`;
+interface StartProps extends Props {
+  range: Range;
+  /** The night has begun, so "now" is no longer a choice. */
+  begun: boolean;
+}
 
-  function choose(earlier: boolean): void {
-    const ms = earlier ? (startMs ?? Math.max(range.min, nowMs - FIRST_OFFER_MS.start)) : null;
-    form.setValue('start', { ms }, { shouldValidate: true });
-  }
+export function PlanStart({ control, nowMs, range, begun, error }: StartProps): ReactElement {
+  const face = useFormat();
+  const { value, onChange } = useController({ control, name: 'start' }).field;
+  const startAgo = (agoMs: number): void => onChange({ ms: Math.max(range.min, nowMs - agoMs) });
 
-  const field = (
+  const field = value.ms !== null && (
     <TimeField
-      form={form}
-      name="start"
       label={PLAN.startedAt}
       testID="plan-start-time"
-      clock24={clock24}
-      shownMs={startMs}
-      hint={(ms) => howFarOff(ms, nowMs)}
-      error={startMs === null || within(startMs, range) ? undefined : outOfRange}
-      resolve={(time) => latestOccurrence(time, nowMs)}
+      shownMs={value.ms}
+      hint={howFarOff(value.ms, nowMs, face.zone)}
+      meaning={timeTonight(range, nowMs, face.zone)}
+      appears={!begun}
+      under={
+        !begun && (
+          <AgoChoice label={PLAN.startedEarlier} agoMs={nowMs - value.ms} onChange={startAgo} />
+        )
+      }
+      {...{ face, value, error, onChange }}
     />
   );
-  if (current) return field;
+  if (begun && field) return field;
+
+  function choose(earlier: boolean): void {
+    if (!earlier) onChange({ ms: null });
+    else if (value.ms === null) startAgo(FIRST_OFFER_MS.start);
+  }
 
   return (
     <Section title={PLAN.begin}>
       <Choice
+        rearranges
         label={PLAN.begin}
         options={[
           { value: false, label: COMMON.now, testID: 'plan-now' },
           { value: true, label: PLAN.startedEarlier, testID: 'plan-earlier' },
         ]}
-        value={startMs !== null}
+        value={value.ms !== null}
         onChange={choose}
       />
       {field}

@@ -3,39 +3,60 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { AmountField } from '@/components/ui/AmountField';
 import { Choice } from '@/components/ui/Choice';
 import { Section } from '@/components/ui/Section';
+import { RANGES } from '@/constants/limits';
+import { REGIONS } from '@/constants/regions';
 import { PROFILE } from '@/constants/wording/profile';
+import { useRegion } from '@/hooks/useRegion';
 import { readAmount, storedAmount, type Amount } from '@/lib/format/amount';
 import { formatAmount } from '@/lib/format/numbers';
-import { DEFAULTS, RANGES } from '@/lib/night/limits';
 
 export interface StandardDrinkForm {
   standardDrink: Amount<'g'>;
+  /** The size that was set or last tapped, which an empty field leaves in place. */
+  chosenGrams: number;
 }
 
-/** The field is optional: left empty, it means the default. */
-export function readStandardDrink({ standardDrink }: StandardDrinkForm): number {
-  return readAmount(standardDrink, RANGES.standardDrinkGrams).value ?? DEFAULTS.standardDrinkGrams;
+export function standardDrinkFormOf(grams: number): StandardDrinkForm {
+  return { standardDrink: storedAmount(grams, 'g'), chosenGrams: grams };
+}
+
+/** Undefined while the field is invalid. */
+export function readStandardDrink(form: StandardDrinkForm): number | undefined {
+  const { value, problem } = readAmount(form.standardDrink, RANGES.standardDrinkGrams);
+  return problem === 'empty' ? form.chosenGrams : value;
 }
 
 /** Shared by the profile and by Settings, each of which provides the form. */
 export function StandardDrinkFields(): ReactElement {
   const { control, setValue } = useFormContext<StandardDrinkForm>();
-  const amount = useWatch({ control, name: 'standardDrink' });
+  const [standardDrink, chosenGrams] = useWatch({
+    control,
+    name: ['standardDrink', 'chosenGrams'],
+  });
+  const localGrams = REGIONS[useRegion()].standardDrinkGrams;
+  const sizes = new Map(PROFILE.standardSizes);
+  if (localGrams) sizes.set(localGrams, PROFILE.ownRegion);
+
+  function choose(grams: number): void {
+    setValue('standardDrink', storedAmount(grams, 'g'));
+    setValue('chosenGrams', grams);
+  }
+
   return (
     <>
       <Section title={PROFILE.standardDrink} hint={PROFILE.standardDrinkWhy}>
         <Choice
           label={PROFILE.standardDrink}
-          options={PROFILE.standardSizes.map(({ grams, where }) => ({
-            value: grams,
-            label: formatAmount(grams, 'g'),
-            caption: where,
-            testID: `standard-${grams}`,
-          }))}
-          value={readAmount(amount, RANGES.standardDrinkGrams).value}
-          onChange={(grams) =>
-            setValue('standardDrink', storedAmount(grams, 'g'), { shouldValidate: true })
-          }
+          options={[...sizes]
+            .sort(([a], [b]) => a - b)
+            .map(([grams, caption]) => ({
+              value: grams,
+              label: formatAmount(grams, 'g'),
+              caption,
+              testID: `standard-${grams}`,
+            }))}
+          value={readStandardDrink({ standardDrink, chosenGrams })}
+          onChange={choose}
         />
       </Section>
       <AmountField
@@ -43,7 +64,7 @@ export function StandardDrinkFields(): ReactElement {
         name="standardDrink"
         label={PROFILE.standardDrinkGrams}
         range={RANGES.standardDrinkGrams}
-        whenEmpty={DEFAULTS.standardDrinkGrams}
+        whenEmpty={chosenGrams}
         testID="standard-grams"
       />
     </>

@@ -1,17 +1,26 @@
-import type { ReactElement } from 'react';
-import { Controller, FormProvider, useForm, useFormState } from 'react-hook-form';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { FormProvider, useForm, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { AmountField } from '@/components/ui/AmountField';
 import { Button } from '@/components/ui/Button';
 import { Choice } from '@/components/ui/Choice';
+import { Dialog } from '@/components/ui/Dialog';
 import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { RANGES } from '@/constants/limits';
 import { COMMON } from '@/constants/wording/common';
 import { PROFILE } from '@/constants/wording/profile';
+import { useSave } from '@/hooks/useSave';
 import { readAmount, storedAmount, typedAmount, type Amount } from '@/lib/format/amount';
-import { RANGES } from '@/lib/night/limits';
+import { echoWeight, formatAmount } from '@/lib/format/numbers';
+import { WEIGHT_UNITS } from '@/lib/format/units';
+import { isDoubtfulWeight } from '@/lib/night/slips';
 import type { Preferences, Sex, WeightUnit } from '@/types/records';
+import type { ActionResult } from '@/types/results';
 import {
   readStandardDrink,
   StandardDrinkFields,
+  standardDrinkFormOf,
   type StandardDrinkForm,
 } from './StandardDrinkFields';
 
@@ -23,38 +32,55 @@ interface ProfileForm extends StandardDrinkForm {
   sex: Sex | null;
 }
 
+/** In parts, because set-up puts them in a panel and Settings in a sheet. */
+interface Parts {
+  fields: ReactElement;
+  footer: ReactElement;
+  dialog: ReactNode;
+  problem?: string;
+}
+
 const SEX_OPTIONS = (['female', 'male'] as const).map((sex) => ({
   value: sex,
   label: PROFILE.sexes[sex],
   testID: `profile-sex-${sex}`,
 }));
 
-/** In two parts, because set-up puts them in a panel and Settings in a sheet. */
+/** The answers, or what is still missing. */
+function readAnswers({ weight, sex, ...rest }: ProfileForm): Answers | string {
+  const weightKg = readAmount(weight, RANGES.weightKg).value;
+  const standardDrinkGrams = readStandardDrink(rest);
+  if (weightKg === undefined) return PROFILE.missing[sex ? 'weight' : 'both'];
+  if (sex === null) return PROFILE.missing.sex;
+  if (standardDrinkGrams === undefined) return PROFILE.missing.standardDrink;
+  return { weightKg, weightUnit: weight.unit, sex, standardDrinkGrams };
+}
+
 export function useProfileForm(
   { weightKg, weightUnit, sex, standardDrinkGrams }: Known,
-  onSave: (answers: Answers) => void,
-): { fields: ReactElement; saveButton: ReactElement } {
+  store: (answers: Answers) => Promise<ActionResult>,
+  onSaved?: () => void,
+): Parts {
+  const { save, problem } = useSave();
+  const [asking, setAsking] = useState(false);
   const form = useForm<ProfileForm>({
-    mode: 'onChange',
     defaultValues: {
-      weight:
-        weightKg === undefined ? typedAmount('', weightUnit) : storedAmount(weightKg, weightUnit),
+      weight: weightKg ? storedAmount(weightKg, weightUnit) : typedAmount('', weightUnit),
       sex: sex ?? null,
-      standardDrink: storedAmount(standardDrinkGrams, 'g'),
+      ...standardDrinkFormOf(standardDrinkGrams),
     },
   });
-  const { isValid } = useFormState({ control: form.control });
+  const values = useWatch({ control: form.control, compute: (all: ProfileForm) => all });
+  const read = readAnswers(values);
+  const answers = typeof read === 'string' ? null : read;
+  const typedIn = readAmount(values.weight, RANGES.weightKg).unit;
+  const confirm = (): void => void (answers && save(() => store(answers), onSaved));
 
   function submit(): void {
-    const values = form.getValues();
-    const { value } = readAmount(values.weight, RANGES.weightKg);
-    if (value === undefined || values.sex === null) return;
-    onSave({
-      weightKg: value,
-      weightUnit: values.weight.unit,
-      sex: values.sex,
-      standardDrinkGrams: readStandardDrink(values),
-    });
+    Keyboard.dismiss();
+    const typed = values.weight.exact === null;
+    if (answers && typed && isDoubtfulWeight(answers.weightKg)) setAsking(true);
+    else confirm();
   }
 
   const fields = (
@@ -64,29 +90,40 @@ export function useProfileForm(
         name="weight"
         label={PROFILE.weight}
         range={RANGES.weightKg}
-        units={['kg', 'lb']}
+        units={WEIGHT_UNITS}
         testID="profile-weight"
       />
       <Section title={PROFILE.sex} hint={PROFILE.sexWhy}>
-        <Controller
-          control={form.control}
-          name="sex"
-          rules={{ required: true }}
-          render={({ field }) => (
-            <Choice
-              label={PROFILE.sex}
-              options={SEX_OPTIONS}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
+        <Choice
+          label={PROFILE.sex}
+          options={SEX_OPTIONS}
+          value={values.sex}
+          onChange={(chosen) => form.setValue('sex', chosen)}
         />
       </Section>
       <StandardDrinkFields />
     </FormProvider>
   );
-  const saveButton = (
-    <Button label={COMMON.save} testID="profile-save" disabled={!isValid} onPress={submit} />
+  const footer = (
+    <>
+      {typeof read === 'string' && (
+        <Text testID="profile-missing" variant="caption" tone="second" centered>
+          {read}
+        </Text>
+      )}
+      <Button label={COMMON.save} testID="profile-save" disabled={!answers} onPress={submit} />
+    </>
   );
-  return { fields, saveButton };
+  const typedWeight = answers && formatAmount(answers.weightKg, typedIn);
+  const dialog = asking && typedWeight && (
+    <Dialog
+      title={PROFILE.checkTitle}
+      message={PROFILE.checkMessage(typedWeight, echoWeight(answers.weightKg, typedIn))}
+      confirmLabel={PROFILE.checkConfirm(typedWeight)}
+      problem={problem}
+      onConfirm={confirm}
+      onCancel={() => setAsking(false)}
+    />
+  );
+  return { fields, footer, dialog, problem: dialog ? undefined : problem };
 }

@@ -3,7 +3,9 @@ import { Statements } from '@/components/safety/Statements';
 import { Passages } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { limitSections } from '@/constants/wording/explainer';
 import { SETTINGS } from '@/constants/wording/settings';
+import { useFormat } from '@/hooks/useFormat';
 import app from '@/app.json';
 
 interface Props {
@@ -11,9 +13,11 @@ interface Props {
 }
 
 export function SafetySheet({ onClose }: Props): ReactElement {
+  const { bac } = useFormat();
   return (
     <Sheet title={SETTINGS.safety} onClose={onClose}>
       <Statements />
+      <Passages of={limitSections(bac)} />
     </Sheet>
   );
 }

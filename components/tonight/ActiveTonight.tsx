@@ -1,92 +1,118 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { ProjectionChart } from '@/components/chart/ProjectionChart';
 import { DrinkList } from '@/components/drinks/DrinkList';
-import { DrinkSheet, type DrinkTarget } from '@/components/drinks/DrinkSheet';
-import { UndoBar } from '@/components/drinks/UndoBar';
-import { PlanSheet } from '@/components/plan/PlanSheet';
-import { ExplainerSheet } from '@/components/safety/ExplainerSheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ScreenScroll, ScreenTitle } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { TABS } from '@/constants/wording/common';
 import { TONIGHT } from '@/constants/wording/tonight';
-import { useForecast } from '@/hooks/useForecast';
-import { plannedEndMsOf } from '@/lib/night/clock';
-import { awaitedFitMs } from '@/lib/night/forecast';
-import type { ActiveNight, NightLog } from '@/types/records';
+import { useFormat } from '@/hooks/useFormat';
+import { awaitedFitMs } from '@/lib/night/advice';
 import { Dock } from './Dock';
-import { EndNightDialog } from './EndNightDialog';
 import { LogButtons } from './LogButtons';
-import { Notice, Notices } from './Notices';
+import { Notices, useClockCheck } from './Notices';
+import type { OpensOverlay } from './overlay';
 import { SignalCard } from './SignalCard';
+import { TonightForecast, useDeferredTonight } from './TonightForecast';
 
-interface Props {
-  recent: NightLog[];
-  log: NightLog<ActiveNight>;
+export function ActiveTonight({ onOpen }: OpensOverlay): ReactElement {
+  const scroller = useRef<ScrollView>(null);
+  const canEstimate = useClockCheck() !== 'beyond_repair';
+  const actions = <NightActions onOpen={onOpen} hasCard={canEstimate} />;
+  return (
+    <TonightForecast>
+      <ScreenScroll ref={scroller}>
+        <ScreenTitle icon="nightlight" title={TABS.Tonight} action={actions} />
+        {canEstimate && <SignalCard onOpen={onOpen} />}
+        <Notices />
+        {canEstimate && <Chart />}
+        <Drinks onOpen={onOpen} />
+      </ScreenScroll>
+      <ScrollToNewSignal scroller={scroller} />
+      <Dock>
+        <LogButtons onOpen={onOpen} />
+      </Dock>
+    </TonightForecast>
+  );
 }
 
-export function ActiveTonight({ recent, log }: Props): ReactElement {
-  const forecast = useForecast(recent, log);
-  // The signal is drawn first. Everything else follows a frame later.
-  const unhurried = useDeferredValue(forecast);
-  const [overlay, setOverlay] = useState<'plan' | 'explainer' | 'end' | null>(null);
-  const [drinkTarget, setDrinkTarget] = useState<DrinkTarget>(null);
-  const close = (): void => setOverlay(null);
-
-  const advice = `${unhurried.estimate.reason} ${awaitedFitMs(unhurried.estimate)}`;
-  const endPassed = forecast.estimate.nowMs > (plannedEndMsOf(log.night) ?? Infinity);
-  const endButton = (
-    <Button
-      small
-      look={endPassed ? 'quiet' : 'groundQuiet'}
-      label={TONIGHT.endNight}
-      testID="end-night"
-      onPress={() => setOverlay('end')}
-    />
+function NightActions({ onOpen, hasCard }: OpensOverlay & { hasCard: boolean }): ReactElement {
+  const cardOffersEnd = useDeferredTonight().quiet && hasCard;
+  const look = { small: true, look: 'groundPlain', style: styles.action } as const;
+  return (
+    <View style={styles.actions}>
+      <Button
+        {...look}
+        label={TONIGHT.editPlan}
+        testID="plan-edit"
+        onPress={() => onOpen('edit-plan')}
+      />
+      {!cardOffersEnd && (
+        <Button
+          {...look}
+          label={TONIGHT.endNight}
+          testID="end-night"
+          onPress={() => onOpen('end-night')}
+        />
+      )}
+    </View>
   );
-  const planButton = (
-    <Button
-      small
-      look="groundPlain"
-      icon="tune"
-      label={TONIGHT.editPlan}
-      testID="plan-edit"
-      onPress={() => setOverlay('plan')}
-    />
-  );
+}
 
+function Chart(): ReactElement {
+  return (
+    <Card style={styles.chart}>
+      <ProjectionChart forecast={useDeferredTonight()} />
+    </Card>
+  );
+}
+
+function Drinks({ onOpen }: OpensOverlay): ReactElement {
+  const format = useFormat();
+  const { night, drinks } = useDeferredTonight();
   return (
     <>
-      <ScreenScroll backToTopOn={advice}>
-        <ScreenTitle icon="nightlight" title={TABS.Tonight} action={planButton} />
-        <SignalCard forecast={forecast} onExplain={() => setOverlay('explainer')} />
-        {endPassed && <Notice text={TONIGHT.endPassed} action={endButton} />}
-        <Notices />
-        <Card style={styles.chart}>
-          <ProjectionChart forecast={unhurried} />
-        </Card>
-        <Section onGround title={TONIGHT.drinks}>
-          <DrinkList drinks={unhurried.drinks} empty={TONIGHT.noDrinks} onEdit={setDrinkTarget} />
-        </Section>
-        {!endPassed && endButton}
-      </ScreenScroll>
-
-      <Dock>
-        <UndoBar nightId={log.night.id} />
-        <LogButtons forecast={unhurried} onAdd={() => setDrinkTarget('new')} />
-      </Dock>
-
-      <DrinkSheet forecast={unhurried} target={drinkTarget} onClose={() => setDrinkTarget(null)} />
-      {overlay === 'plan' && <PlanSheet current={log.night} onClose={close} />}
-      {overlay === 'explainer' && <ExplainerSheet forecast={forecast} onClose={close} />}
-      {overlay === 'end' && <EndNightDialog onClose={close} />}
+      <View style={styles.heading}>
+        <Text role="heading" aria-level={2} variant="label" tone="onGroundFaint">
+          {TONIGHT.drinks}
+        </Text>
+        {drinks.length > 0 && (
+          <Text testID="night-total" variant="caption" tone="onGroundFaint">
+            {format.alcohol(night.totalGrams)}
+          </Text>
+        )}
+      </View>
+      <DrinkList
+        drinks={drinks}
+        empty={TONIGHT.noDrinks}
+        onEdit={(drink) => onOpen({ nightId: drink.nightId, drink })}
+      />
     </>
   );
 }
 
+function ScrollToNewSignal({ scroller }: { scroller: RefObject<ScrollView | null> }): ReactNode {
+  const { estimate } = useDeferredTonight();
+  const advice = `${estimate.reason} ${awaitedFitMs(estimate)}`;
+  const animated = !useReducedMotion();
+  useEffect(() => scroller.current?.scrollTo({ y: 0, animated }), [advice, animated, scroller]);
+  return null;
+}
+
 const styles = StyleSheet.create({
-  chart: { paddingHorizontal: SPACE.md, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, marginRight: -SPACE.sm },
+  action: { paddingHorizontal: SPACE.sm },
+  chart: { paddingHorizontal: SPACE.md, paddingTop: 2, paddingBottom: SPACE.xs },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
+    paddingHorizontal: SPACE.xs,
+  },
 });

@@ -1,36 +1,41 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { Text } from '@/components/ui/Text';
 import { MOTION_MS, RADIUS, SPACE } from '@/constants/theme';
 import { SIGNAL } from '@/constants/wording/tonight';
 import { formatDuration } from '@/lib/format/times';
-
-interface Props {
-  fromMs: number;
-  nowMs: number;
-  untilMs: number;
-  ink: string;
-}
+import { countdownUntilMs } from '@/lib/night/advice';
+import { useDeferredTonight } from './TonightForecast';
 
 /** Whole minutes, read from the clock. It has no timer of its own: seconds would only hurry people. */
-export function Countdown({ fromMs, nowMs, untilMs, ink }: Props): ReactElement {
-  const shareLeft = Math.min(1, (untilMs - nowMs) / (untilMs - fromMs));
-  const shown = useSharedValue(shareLeft);
-  useEffect(
-    () => shown.set(withTiming(shareLeft, { duration: MOTION_MS.calm })),
-    [shown, shareLeft],
-  );
-  const drained = useAnimatedStyle(() => ({ transform: [{ scaleX: shown.get() }] }));
-
+export function Countdown({ leftMs, ink }: { leftMs: number; ink: string }): ReactElement {
   return (
     <View style={styles.countdown}>
       <Text testID="countdown" variant="strong" style={{ color: ink }}>
-        {SIGNAL.toWait(formatDuration(untilMs - nowMs))}
+        {SIGNAL.toWait(formatDuration(leftMs))}
       </Text>
-      <View style={[styles.track, { backgroundColor: `${ink}33` }]}>
-        <Animated.View style={[styles.left, { backgroundColor: ink }, drained]} />
-      </View>
+      <Bar ink={ink} />
+    </View>
+  );
+}
+
+function Bar({ ink }: { ink: string }): ReactElement {
+  const { input, estimate } = useDeferredTonight();
+  const transitionDuration = useReducedMotion() ? 0 : MOTION_MS.calm;
+  const untilMs = countdownUntilMs(estimate);
+  const scaleX = untilMs && Math.min(1, (untilMs - estimate.nowMs) / (untilMs - input.stepsFromMs));
+  return (
+    <View style={[styles.track, { backgroundColor: `${ink}33` }]}>
+      {scaleX !== null && (
+        <Animated.View
+          style={[
+            styles.left,
+            { backgroundColor: ink, transform: [{ scaleX }] },
+            { transitionProperty: 'transform', transitionDuration },
+          ]}
+        />
+      )}
     </View>
   );
 }

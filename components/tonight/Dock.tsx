@@ -1,23 +1,44 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { UndoBar, useDrinkDeed } from '@/components/drinks/UndoBar';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { FOOTER } from '@/constants/wording/safety';
+import { useAppState } from '@/hooks/useAppState';
 import { useTheme } from '@/hooks/useTheme';
+import { latestLogs } from '@/lib/store/state';
 
-/** Stays under the thumb while the rest of Tonight scrolls. */
+/** Stays under the thumb while the rest of Tonight scrolls. Undo shares the footer's line. */
 export function Dock({ children }: { children: ReactNode }): ReactElement {
   const { colors } = useTheme();
+  const nightId = useAppState((state) => latestLogs(state).at(-1)?.night.id);
+  const deed = useDeferredValue(useDrinkDeed(nightId));
+  const footer = (
+    <Text
+      testID="footer"
+      variant="caption"
+      tone="onGroundFaint"
+      maxFontSizeMultiplier={1.5}
+      style={!deed && styles.alone}
+    >
+      {FOOTER}
+    </Text>
+  );
   return (
-    <View style={[styles.dock, { borderColor: colors.groundFill }]}>
+    <View testID="dock" style={[styles.dock, { borderColor: colors.groundFill }]}>
+      {deed ? (
+        <UndoBar onGround deed={deed}>
+          {footer}
+        </UndoBar>
+      ) : (
+        footer
+      )}
       {children}
-      <Text variant="caption" tone="onGroundFaint" centered>
-        {FOOTER}
-      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  dock: { gap: 6, paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, borderTopWidth: 1 },
+  dock: { paddingHorizontal: SPACE.lg, borderTopWidth: 1 },
+  alone: { paddingVertical: 6, textAlign: 'center' },
 });

@@ -1,42 +1,48 @@
-import { useState, type ReactElement } from 'react';
-import { PlanSheet } from '@/components/plan/PlanSheet';
+import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ScreenScroll, ScreenTitle } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { TABS } from '@/constants/wording/common';
 import { TONIGHT } from '@/constants/wording/tonight';
-import { useNowMs, useProfile } from '@/hooks/useAppState';
-import { useFormat } from '@/hooks/useFormat';
-import { exceeds } from '@/lib/estimate';
-import { carriedOverPct } from '@/lib/night/carryOver';
-import type { NightLog } from '@/types/records';
+import { useLogs, useNowMs, useProfile } from '@/hooks/useAppState';
+import { morningAfter } from '@/lib/night/ending';
 import { Dock } from './Dock';
-import { Notices } from './Notices';
+import { LastNightCard } from './LastNightCard';
+import { Notices, useClockCheck } from './Notices';
+import type { OpensOverlay } from './overlay';
 
-export function EmptyTonight({ recent }: { recent: NightLog[] }): ReactElement {
-  const format = useFormat();
-  const leftPct = carriedOverPct(recent, useProfile(), useNowMs());
-  const [planning, setPlanning] = useState(false);
-  const message = exceeds(leftPct, 0)
-    ? TONIGHT.leftFromLastNight(format.bac(leftPct, 0))
-    : TONIGHT.emptyMessage;
+interface Props extends OpensOverlay {
+  onShowNight: (nightId: string) => void;
+}
 
+export function EmptyTonight({ onOpen, onShowNight }: Props): ReactElement {
+  const last = morningAfter(useLogs(), useProfile(), useNowMs());
+  const canEstimate = useClockCheck() !== 'beyond_repair';
   return (
     <>
       <ScreenScroll>
         <ScreenTitle icon="nightlight" title={TABS.Tonight} />
         <Notices />
-        <EmptyState icon="nightlight" title={TONIGHT.emptyTitle} message={message} />
+        {last && canEstimate ? (
+          <>
+            <Text variant="strong" tone="onGroundFaint">
+              {TONIGHT.emptyTitle}
+            </Text>
+            <LastNightCard {...last} {...{ onOpen, onShowNight }} />
+          </>
+        ) : (
+          <EmptyState icon="nightlight" title={TONIGHT.emptyTitle} message={TONIGHT.emptyMessage} />
+        )}
       </ScreenScroll>
       <Dock>
         <Button
           look="ground"
           label={TONIGHT.planNight}
           testID="plan-open"
-          onPress={() => setPlanning(true)}
+          onPress={() => onOpen('new-plan')}
         />
       </Dock>
-      {planning && <PlanSheet onClose={() => setPlanning(false)} />}
     </>
   );
 }

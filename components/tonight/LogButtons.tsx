@@ -1,68 +1,66 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useOverMax } from '@/components/drinks/useOverMax';
+import { describeWait } from '@/components/drinks/describeWait';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
 import { Problem } from '@/components/ui/Note';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { DRINKS } from '@/constants/wording/drinks';
 import { useActions } from '@/hooks/useAppState';
+import { useFormat } from '@/hooks/useFormat';
 import { useSave } from '@/hooks/useSave';
-import { useTapShield } from '@/hooks/useTapShield';
 import { useTheme } from '@/hooks/useTheme';
 import { formatGrams } from '@/lib/format/numbers';
-import type { Forecast } from '@/lib/night/forecast';
+import { gramsOf } from '@/lib/night/alcohol';
+import type { OpensOverlay } from './overlay';
+import { useTonight } from './TonightForecast';
 
-interface Props {
-  forecast: Forecast;
-  onAdd: () => void;
-}
-
-export function LogButtons({ forecast, onAdd }: Props): ReactElement {
+export function LogButtons({ onOpen }: OpensOverlay): ReactElement {
   const { colors } = useTheme();
-  const { addDrink } = useActions();
-  const { save, problem } = useSave(forecast.night);
-  const shield = useTapShield();
-  const overMax = useOverMax(forecast);
-  const last = forecast.drinks.at(0);
-  const peak = last && overMax({ atMs: forecast.estimate.nowMs, grams: last.gramsAlcohol });
+  const format = useFormat();
+  const { repeatDrink } = useActions();
+  const { save, problem } = useSave();
+  const { night, estimate, quiet, repeat } = useTonight();
+  const nightId = night.id;
+  const name = repeat?.serving.name;
+  const caption =
+    repeat &&
+    (describeWait(repeat.wait, format, estimate.nowMs) ?? formatGrams(gramsOf(repeat.serving)));
+
+  function logAgain(): void {
+    if (quiet) onOpen({ nightId, repeat: true });
+    else void save(() => repeatDrink(nightId, 'same_night'));
+  }
 
   return (
     <>
       {problem && (
-        <Card padded>
+        <Card padded style={styles.problem}>
           <Problem>{problem}</Problem>
         </Card>
       )}
       <View style={styles.buttons}>
-        {last && (
+        {name && (
           <Tappable
             testID="repeat-drink"
-            onPress={() => {
-              shield();
-              void save(() => addDrink(forecast.night, { ...last, atMs: null }));
-            }}
+            onPress={logAgain}
             style={[styles.repeat, { backgroundColor: colors.groundFill }]}
           >
-            <Icon name={peak ? 'warning' : 'repeat'} tone="onGround" />
-            <View style={styles.words}>
-              <Text variant="row" tone="onGround" numberOfLines={1} maxFontSizeMultiplier={1.5}>
-                {DRINKS.repeat(last.name)}
-              </Text>
-              <Text variant="caption" tone="onGroundFaint" maxFontSizeMultiplier={1.5}>
-                {peak ? DRINKS.passesMax : formatGrams(last.gramsAlcohol)}
-              </Text>
-            </View>
+            <Text variant="row" tone="onGround" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+              {DRINKS.repeat(name)}
+            </Text>
+            <Text variant="caption" tone="onGroundFaint" maxFontSizeMultiplier={1.3}>
+              {caption}
+            </Text>
           </Tappable>
         )}
         <Button
           look="ground"
           label={DRINKS.add}
           testID="add-drink"
-          onPress={onAdd}
+          onPress={() => onOpen({ nightId })}
           style={styles.add}
         />
       </View>
@@ -71,15 +69,8 @@ export function LogButtons({ forecast, onAdd }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  problem: { marginBottom: SPACE.sm },
   buttons: { flexDirection: 'row', gap: SPACE.sm },
-  repeat: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: SPACE.sm,
-    borderRadius: RADIUS.button,
-  },
-  words: { flex: 1 },
-  add: { flex: 1, minHeight: 58, paddingHorizontal: SPACE.sm },
+  repeat: { flex: 6, justifyContent: 'center', paddingHorizontal: 10, borderRadius: RADIUS.button },
+  add: { flex: 5, paddingHorizontal: SPACE.xs },
 });

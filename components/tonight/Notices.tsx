@@ -1,66 +1,86 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Note, Problem } from '@/components/ui/Note';
 import { SPACE } from '@/constants/theme';
+import { COMMON } from '@/constants/wording/common';
 import { TONIGHT } from '@/constants/wording/tonight';
 import { useActions, useAppState, useNowMs } from '@/hooks/useAppState';
 import { useFormat } from '@/hooks/useFormat';
 import { useSave } from '@/hooks/useSave';
-import { formatDay, formatDate } from '@/lib/format/times';
-import { startMsOf } from '@/lib/night/clock';
-import type { EndedNight } from '@/types/records';
+import { checkClock } from '@/lib/night/clock';
+import { startMsOf } from '@/lib/night/span';
+import { latestLogs } from '@/lib/store/state';
+import type { ActionResult } from '@/types/results';
 
-interface Props {
-  text: string;
-  action?: ReactNode;
-  problem?: string;
+export function useClockCheck(): ReturnType<typeof checkClock> {
+  return useAppState((state) => checkClock(latestLogs(state), state.nowMs));
 }
 
-export function Notice({ text, action, problem }: Props): ReactElement {
+/** What holds with or without an active night. */
+export function Notices(): ReactElement {
+  const format = useFormat();
+  const { dismissNotice } = useActions();
+  const clock = useClockCheck();
+  const autoEnded = useAppState(({ notices }) => notices);
+  return (
+    <>
+      {clock !== 'agrees' && <ClockNotice repairable={clock === 'repairable'} />}
+      {autoEnded.map((night) => (
+        <Notice
+          key={night.id}
+          text={TONIGHT.autoEnded(format.date(startMsOf(night), 'day'))}
+          answer={{
+            label: COMMON.dismiss,
+            testID: 'notice-dismiss',
+            act: () => dismissNotice(night.id),
+          }}
+        />
+      ))}
+    </>
+  );
+}
+
+function ClockNotice({ repairable }: { repairable: boolean }): ReactElement {
+  const format = useFormat();
+  const nowMs = useNowMs();
+  const { repairClock } = useActions();
+  const check = TONIGHT.checkClock(`${format.date(nowMs, 'full')}, ${format.time(nowMs)}`);
+  return repairable ? (
+    <Notice
+      text={`${check} ${TONIGHT.countsAsNow}`}
+      answer={{ label: TONIGHT.clockIsRight, testID: 'clock-repair', act: repairClock }}
+    />
+  ) : (
+    <Notice text={`${check} ${TONIGHT.noSignal}`} />
+  );
+}
+
+interface NoticeProps {
+  text: string;
+  answer?: { label: string; testID: string; act: () => Promise<ActionResult> };
+}
+
+function Notice({ text, answer }: NoticeProps): ReactElement {
+  const { save, problem } = useSave();
   return (
     <Card testID="notice" style={styles.notice}>
       <View style={styles.words}>
         <Note spoken>{text}</Note>
         <Problem>{problem}</Problem>
       </View>
-      {action && <View style={styles.action}>{action}</View>}
-    </Card>
-  );
-}
-
-function AutoEndNotice({ night }: { night: EndedNight }): ReactElement {
-  const { dismissNotice } = useActions();
-  const { save, problem } = useSave();
-  const dismiss = (
-    <Button
-      small
-      look="quiet"
-      label={TONIGHT.dismiss}
-      testID="notice-dismiss"
-      onPress={() => save(() => dismissNotice(night))}
-    />
-  );
-  const text = TONIGHT.autoEnded(formatDay(startMsOf(night)));
-  return <Notice text={text} action={dismiss} problem={problem} />;
-}
-
-/** What holds with or without an active night. */
-export function Notices(): ReactElement {
-  const format = useFormat();
-  const nowMs = useNowMs();
-  const clockBehind = useAppState(({ clockMs }) => clockMs < nowMs);
-  const autoEnded = useAppState(({ notices }) => notices);
-  return (
-    <>
-      {clockBehind && (
-        <Notice text={TONIGHT.clockBehind(`${formatDate(nowMs)}, ${format.time(nowMs)}`)} />
+      {answer && (
+        <Button
+          small
+          look="quiet"
+          label={answer.label}
+          testID={answer.testID}
+          onPress={() => save(answer.act)}
+          style={styles.answer}
+        />
       )}
-      {autoEnded.map((night) => (
-        <AutoEndNotice key={night.id} night={night} />
-      ))}
-    </>
+    </Card>
   );
 }
 
@@ -73,7 +93,7 @@ const styles = StyleSheet.create({
     padding: SPACE.md,
     paddingLeft: SPACE.lg,
   },
-  // The words take nearly all spare room, unless the action wraps onto a line of its own.
+  // The words take nearly all spare room, unless the answer wraps onto a line of its own.
   words: { flexGrow: 100, flexShrink: 1, flexBasis: 200, gap: SPACE.xs },
-  action: { flexGrow: 1 },
+  answer: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,100 +1,93 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { SpokenText, Text } from '@/components/ui/Text';
 import { MOTION_MS, SPACE } from '@/constants/theme';
-import { SIGNAL, SIGNALS } from '@/constants/wording/tonight';
-import { useProfile } from '@/hooks/useAppState';
+import { SIGNAL } from '@/constants/wording/tonight';
 import { useFormat } from '@/hooks/useFormat';
 import { useTheme } from '@/hooks/useTheme';
-import type { Guidance } from '@/lib/estimate';
-import { toMs } from '@/lib/format/instants';
-import { formatAmount } from '@/lib/format/numbers';
-import { plannedEndMsOf } from '@/lib/night/clock';
-import { awaitedFitMs, isVeryHigh, type Forecast } from '@/lib/night/forecast';
-import type { SignalColor } from '@/types/theme';
+import { countdownUntilMs, isVeryHigh, levelOf } from '@/lib/night/advice';
 import { Countdown } from './Countdown';
+import { colorOf, wordsOf } from './signalWords';
+import { useDeferredTonight, useTonight } from './TonightForecast';
 
-const LOOKS: Record<Guidance['state'], { color: SignalColor; icon: IconName }> = {
-  fits: { color: 'green', icon: 'check-circle' },
-  wait: { color: 'amber', icon: 'hourglass-top' },
-  none_before_end: { color: 'red', icon: 'block' },
-  above_max: { color: 'red', icon: 'warning' },
-};
+const ICONS = {
+  green: 'check-circle',
+  amber: 'hourglass-top',
+  red: 'block',
+  neutral: 'bedtime',
+} satisfies Record<string, IconName>;
 
 /** As many characters as fit on one line in the largest type. */
 const SHORT_HEADLINE = 16;
 
-export function SignalBand({ forecast }: { forecast: Forecast }): ReactElement {
-  const { night, estimate } = forecast;
-  const format = useFormat();
-  const { standardDrinkGrams } = useProfile();
-  const { color, icon } = LOOKS[estimate.guidance.state];
+export function SignalBand(): ReactElement {
+  const tonight = useTonight();
+  const { estimate } = tonight;
+  const color = colorOf(tonight);
   const { fill, ink } = useTheme().signal[color];
-  const fadeMs = useReducedMotion() ? 0 : MOTION_MS.quick;
-
-  const fitMs = awaitedFitMs(estimate);
-  const endMs = plannedEndMsOf(night);
-  const [headline, reason] = SIGNALS[estimate.reason]({
-    standardDrink: formatAmount(standardDrinkGrams, 'g'),
-    nextFit: fitMs === null ? null : format.time(fitMs),
-    end: endMs === null ? null : format.time(endMs),
-  });
+  const { headline, details } = wordsOf(tonight, useFormat());
+  const untilMs = countdownUntilMs(estimate);
+  const inked = { color: ink };
 
   return (
-    <Animated.View
-      testID={`signal-${color}`}
-      style={[
-        styles.band,
-        {
-          backgroundColor: fill,
-          transitionProperty: 'backgroundColor',
-          transitionDuration: fadeMs,
-        },
-      ]}
-    >
+    <View testID={`signal-${color}`} style={[styles.band, { backgroundColor: fill }]}>
+      <Pulse />
       <View style={styles.headline}>
-        <Icon name={icon} size={34} color={ink} />
+        <Icon
+          name={estimate.reason === 'above_max' ? 'warning' : ICONS[color]}
+          size={34}
+          color={ink}
+        />
         <SpokenText
           testID="signal-headline"
           variant={headline.length > SHORT_HEADLINE ? 'headline' : 'signal'}
-          style={{ color: ink }}
+          style={inked}
         >
           {headline}
         </SpokenText>
       </View>
-      {fitMs !== null && (
-        <Countdown
-          fromMs={toMs(night.updatedAt)}
-          nowMs={estimate.nowMs}
-          untilMs={fitMs}
-          ink={ink}
-        />
-      )}
-      <Text variant="row" style={{ color: ink }}>
-        {reason}
+      {untilMs !== null && <Countdown leftMs={untilMs - estimate.nowMs} ink={ink} />}
+      <Text variant="row" style={inked}>
+        {details}
       </Text>
-      {isVeryHigh(estimate) && (
-        <SpokenText
-          variant="row"
-          style={[styles.emergency, { color: ink, borderColor: `${ink}55` }]}
-        >
+      {isVeryHigh(levelOf(estimate)) && (
+        <SpokenText variant="row" style={[styles.emergency, inked, { borderColor: `${ink}55` }]}>
           {SIGNAL.emergency}
         </SpokenText>
       )}
-    </Animated.View>
+    </View>
+  );
+}
+
+const FADE = css.keyframes({ from: { opacity: 0.2 }, to: { opacity: 0 } });
+
+/** Marks a change of colour. The colour itself is never animated, so no stalled frame can hide it. */
+function Pulse(): ReactNode {
+  const color = colorOf(useDeferredTonight());
+  const { ink } = useTheme().signal[color];
+  const motion = { animationName: FADE, animationDuration: MOTION_MS.calm };
+  return (
+    !useReducedMotion() && (
+      <Animated.View
+        key={color}
+        testID="signal-pulse"
+        style={[styles.pulse, { backgroundColor: ink }, motion]}
+      />
+    )
   );
 }
 
 const styles = StyleSheet.create({
   band: {
-    gap: SPACE.xs,
+    gap: 2,
     paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.md,
-    minHeight: 112,
+    paddingVertical: SPACE.sm,
+    minHeight: 102,
     justifyContent: 'center',
   },
+  pulse: { position: 'absolute', inset: 0, opacity: 0 },
   headline: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   emergency: { marginTop: SPACE.xs, paddingTop: SPACE.sm, borderTopWidth: 1 },
 });

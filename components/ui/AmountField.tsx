@@ -1,13 +1,23 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import {
   useController,
   type Control,
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import { COMMON, NUMBER_PROBLEMS } from '@/constants/wording/common';
-import { readAmount, switchUnit, typedAmount, type Amount } from '@/lib/format/amount';
-import { rangeInUnit, UNITS, type Range, type Unit } from '@/lib/format/units';
+import { COMMON } from '@/constants/wording/common';
+import { PROFILE } from '@/constants/wording/profile';
+import {
+  describeProblem,
+  readAmount,
+  switchUnit,
+  typedAmount,
+  type Amount,
+  type Reading,
+} from '@/lib/format/amount';
+import { echoWeight, formatAmount, formatRange } from '@/lib/format/numbers';
+import { UNITS, type Unit } from '@/lib/format/units';
+import type { Range } from '@/types/range';
 import { Choice } from './Choice';
 import { Field } from './Field';
 
@@ -23,30 +33,52 @@ interface Props<Form extends FieldValues> {
   testID: string;
 }
 
-function limitsIn(unit: Unit, range: Range): string {
-  const { min, max } = rangeInUnit(range, unit);
-  return NUMBER_PROBLEMS.limits(min, max, UNITS[unit].symbol);
-}
-
-function errorFor(amount: Amount, range: Range, optional: boolean): string | undefined {
-  const { problem } = readAmount(amount, range);
-  if (problem === 'empty' && optional) return undefined;
-  if (problem === 'empty' || problem === 'out_of_range') {
-    return NUMBER_PROBLEMS[problem](limitsIn(amount.unit, range));
-  }
-  if (problem === 'other_unit') return NUMBER_PROBLEMS.other_unit(UNITS[amount.unit].symbol);
-  return problem && NUMBER_PROBLEMS[problem];
+/** The value in another unit, where that can show a slip. Otherwise the limits. */
+function hintFor({ value, unit }: Reading, selected: Unit, range: Range): string {
+  if (value === undefined) return formatRange(range, unit);
+  if (UNITS[unit].base === 'kg') return PROFILE.echo(echoWeight(value, unit));
+  return unit === selected ? formatRange(range, unit) : PROFILE.echo(formatAmount(value, selected));
 }
 
 export function AmountField<Form extends FieldValues>(props: Props<Form>): ReactElement {
   const { control, name, label, range, units, whenEmpty, testID } = props;
-  const optional = whenEmpty !== undefined;
-  const { field, fieldState } = useController({
-    control,
-    name,
-    rules: { validate: (value: Amount) => errorFor(value, range, optional) },
-  });
+  const { field } = useController({ control, name });
+  const [stage, setStage] = useState<'untouched' | 'typing' | 'left'>('untouched');
   const amount: Amount = field.value;
+  const reading = readAmount(amount, range);
+
+  // "7" is on its way to "70", and an empty field is no error until the user has been in it.
+  const unfinished =
+    (reading.problem === 'too_small' && stage === 'typing') ||
+    (reading.problem === 'empty' && (stage !== 'left' || whenEmpty !== undefined));
+
+  function type(text: string, pounds: string): void {
+    setStage('typing');
+    field.onChange(typedAmount(text, amount.unit, pounds));
+  }
+
+  // Stones need the whole line for their two boxes.
+  const unitsUnder = units?.includes('st');
+  const unitChoice = units && (
+    <Choice
+      compact={!unitsUnder}
+      label={COMMON.unitOf(label)}
+      options={units.map((unit) => ({
+        value: unit,
+        label: UNITS[unit].symbol,
+        testID: `unit-${unit}`,
+      }))}
+      value={amount.unit}
+      onChange={(unit) => field.onChange(switchUnit(amount, unit))}
+    />
+  );
+  const pounds = {
+    'aria-label': PROFILE.pounds,
+    testID: `${testID}-pounds`,
+    value: amount.pounds,
+    suffix: UNITS.lb.symbol,
+    onChangeText: (text: string) => type(amount.text, text),
+  };
 
   return (
     <Field
@@ -55,28 +87,13 @@ export function AmountField<Form extends FieldValues>(props: Props<Form>): React
       inputMode="decimal"
       placeholder={whenEmpty?.toString()}
       value={amount.text}
-      onChangeText={(text) => field.onChange(typedAmount(text, amount.unit))}
-      onBlur={field.onBlur}
-      hint={limitsIn(amount.unit, range)}
-      // An empty field is no error until the user has been in it.
-      error={
-        amount.text !== '' || fieldState.isTouched ? errorFor(amount, range, optional) : undefined
-      }
-      suffix={units ? undefined : UNITS[amount.unit].symbol}
-      beside={
-        units && (
-          <Choice
-            label={COMMON.unitOf(label)}
-            options={units.map((unit) => ({
-              value: unit,
-              label: UNITS[unit].symbol,
-              testID: `unit-${unit}`,
-            }))}
-            value={amount.unit}
-            onChange={(unit) => field.onChange(switchUnit(amount, unit, range))}
-          />
-        )
-      }
+      onChangeText={(text) => type(text, amount.unit === 'st' ? amount.pounds : '')}
+      onBlur={() => setStage('left')}
+      hint={hintFor(reading, amount.unit, range)}
+      error={unfinished ? undefined : describeProblem(reading, range)}
+      suffix={units && !unitsUnder ? undefined : UNITS[amount.unit].symbol}
+      second={amount.unit === 'st' ? pounds : undefined}
+      {...(unitsUnder ? { under: unitChoice } : { beside: unitChoice })}
     />
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { ColorName } from '@/types/theme';
+import { useShareOfRow } from './ButtonRow';
 import { Icon, type IconName } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
@@ -44,6 +45,7 @@ export function Button({
   ...props
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const shareOfRow = useShareOfRow();
   const { fill, ink, raised }: Look = LOOKS[props.disabled ? 'disabled' : look];
   return (
     <Tappable
@@ -53,6 +55,7 @@ export function Button({
         iconOnly ? styles.round : small ? styles.small : styles.full,
         fill && { backgroundColor: colors[fill] },
         fill && raised && { boxShadow: `0 3px 10px ${colors[fill]}33` },
+        shareOfRow,
         style,
       ]}
       {...props}

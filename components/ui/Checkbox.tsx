@@ -17,6 +17,7 @@ export function Checkbox({ label, checked, onChange, testID }: Props): ReactElem
   const { colors } = useTheme();
   return (
     <Tappable
+      inPlace
       role="checkbox"
       aria-checked={checked}
       testID={testID}
@@ -34,7 +35,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
-    padding: SPACE.md,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.field,
   },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { Tappable } from './Tappable';
@@ -9,7 +9,8 @@ interface Option<Value> {
   value: Value;
   label: string;
   caption?: string;
-  disabled?: boolean;
+  /** For screen readers, where the label is a shorthand. */
+  spoken?: string;
   testID?: string;
 }
 
@@ -17,34 +18,50 @@ interface Props<Value> {
   label: string;
   options: readonly Option<Value>[];
   value: Value | null | undefined;
+  /** Boxes as small as a thumb allows, for many options or little room. */
+  compact?: boolean;
+  /** All on one line, unless given. */
+  columns?: number;
+  /** Choosing shows or hides something, so the boxes may move. */
+  rearranges?: boolean;
   onChange: (value: Value) => void;
 }
 
+export const COMPACT_GAP = 3;
+
+/** What one gap takes of the narrowest line, in per cent. */
+const GAP_SHARE = 3.2;
+
 /** Equal boxes on one line, which wrap when large text would otherwise break inside a word. */
-export function Choice<Value>({ label, options, value, onChange }: Props<Value>): ReactElement {
-  // Just under the whole line, so that rounding alone never wraps it.
-  const share = { minWidth: `${99.8 / options.length}%` } as const;
+export function Choice<Value>(props: Props<Value>): ReactElement {
+  const { label, options, value, compact, columns, rearranges, onChange } = props;
+  const perLine = columns ?? options.length;
+  const share = (100 - GAP_SHARE * (perLine - 1)) / perLine;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View role="radiogroup" aria-label={label} style={[styles.group, compact && styles.compact]}>
       {options.map((option) => (
-        <View key={option.label} style={[styles.cell, share]}>
-          <OptionBox
-            {...option}
-            chosen={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        </View>
+        <OptionBox
+          key={option.label}
+          {...option}
+          minWidth={compact && !columns ? undefined : `${share}%`}
+          inPlace={!rearranges}
+          chosen={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
       ))}
     </View>
   );
 }
 
 interface BoxProps extends Option<unknown> {
+  minWidth?: DimensionValue;
+  inPlace: boolean;
   chosen: boolean;
   onPress: () => void;
 }
 
-function OptionBox({ label, caption, disabled, testID, chosen, onPress }: BoxProps): ReactElement {
+function OptionBox(props: BoxProps): ReactElement {
+  const { label, caption, spoken, testID, minWidth, inPlace, chosen, onPress } = props;
   const { colors } = useTheme();
   const look = chosen
     ? { borderColor: colors.accent, backgroundColor: colors.accentFill }
@@ -53,8 +70,9 @@ function OptionBox({ label, caption, disabled, testID, chosen, onPress }: BoxPro
     <Tappable
       role="radio"
       aria-checked={chosen}
-      {...{ disabled, testID, onPress }}
-      style={[styles.option, look, disabled && styles.disabled]}
+      aria-label={spoken}
+      {...{ inPlace, testID, onPress }}
+      style={[styles.option, look, minWidth !== undefined && { minWidth }]}
     >
       <Text variant="row" tone={chosen ? 'text' : 'second'} centered>
         {label}
@@ -69,15 +87,15 @@ function OptionBox({ label, caption, disabled, testID, chosen, onPress }: BoxPro
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.xs },
-  cell: { flexGrow: 1, flexShrink: 1, padding: SPACE.xs },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  compact: { gap: COMPACT_GAP },
   option: {
     flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: SPACE.xs,
+    padding: 2,
     borderRadius: RADIUS.field,
     borderWidth: 2,
   },
-  disabled: { opacity: 0.4 },
 });

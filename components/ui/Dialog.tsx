@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type Text as NativeText } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { COMMON } from '@/constants/wording/common';
 import { useTheme } from '@/hooks/useTheme';
 import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { Card } from './Card';
 import { FormScroll } from './FormScroll';
 import { Problem } from './Note';
@@ -25,37 +26,31 @@ interface Props {
 export function Dialog(props: Props): ReactElement {
   const { title, destructive, canConfirm = true, onCancel } = props;
   const { colors } = useTheme();
+  const heading = useRef<NativeText>(null);
   return (
     <OverlayHost label={title}>
-      <OverlayLayer placement="center" onClose={onCancel}>
+      <OverlayLayer placement="center" heading={heading} onClose={onCancel}>
         <Card style={[styles.dialog, { boxShadow: `0 0 0 1px ${colors.divider}` }]}>
           <View
             style={[styles.strip, { backgroundColor: destructive ? colors.danger : colors.accent }]}
           />
           <FormScroll style={styles.content}>
-            <Text role="heading" aria-level={1} variant="title">
+            <Text ref={heading} role="heading" aria-level={1} variant="title">
               {title}
             </Text>
             <Text tone="second">{props.message}</Text>
             {props.children}
             <Problem>{props.problem}</Problem>
-            <View style={styles.buttons}>
-              <Button
-                testID="cancel"
-                look="quiet"
-                label={COMMON.cancel}
-                onPress={onCancel}
-                style={styles.button}
-              />
+            <ButtonRow>
+              <Button testID="cancel" look="quiet" label={COMMON.cancel} onPress={onCancel} />
               <Button
                 testID="confirm"
                 look={destructive ? 'danger' : 'primary'}
                 label={props.confirmLabel}
                 disabled={!canConfirm}
                 onPress={props.onConfirm}
-                style={styles.button}
               />
-            </View>
+            </ButtonRow>
           </FormScroll>
         </Card>
       </OverlayLayer>
@@ -73,6 +68,4 @@ const styles = StyleSheet.create({
   },
   strip: { height: 4 },
   content: { gap: SPACE.md, padding: SPACE.xl },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, marginTop: SPACE.xs },
-  button: { flexGrow: 1, flexShrink: 1 },
 });

@@ -12,8 +12,8 @@ export function Facts({ of, testID }: { of: Fact[]; testID?: string }): ReactEle
     <Card fill="fill" padded testID={testID}>
       {of
         .filter((fact) => fact !== false)
-        .map(([name, value]) => (
-          <View key={name} accessible style={styles.fact}>
+        .map(([name, value], index) => (
+          <View key={index} accessible style={styles.fact}>
             <Text tone="second">{name}</Text>
             <Text variant="row">{value}</Text>
           </View>

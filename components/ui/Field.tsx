@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { RADIUS, SPACE, TYPE } from '@/constants/theme';
+import { RADIUS, SPACE, TARGET, TYPE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { KeptInView } from './FormScroll';
 import { SpokenText, Text } from './Text';
@@ -11,8 +11,12 @@ export interface FieldFrameProps {
   error?: string;
   /** Marks the input as right. */
   matched?: boolean;
+  /** It was not there when its sheet opened, so it scrolls into view. */
+  appears?: boolean;
   /** Beside the box: a choice of unit. */
   beside?: ReactNode;
+  /** Under the hint or the error, and kept in view with them. */
+  under?: ReactNode;
 }
 
 interface FrameProps extends FieldFrameProps {
@@ -24,18 +28,29 @@ interface FrameProps extends FieldFrameProps {
 
 /** A label over a filled box, with the hint or the error beneath. */
 export function FieldFrame(props: FrameProps): ReactElement {
-  const { label, hint, error, matched, beside, inUse, below, children } = props;
+  const { label, hint, error, matched, appears, beside, inUse, children } = props;
   const { colors } = useTheme();
   const borderColor = error ? colors.danger : matched ? colors.success : colors.outline;
+  const box = (
+    <View
+      style={[styles.box, { backgroundColor: colors.fill, borderColor }, !!beside && styles.shared]}
+    >
+      {children}
+    </View>
+  );
   return (
-    <KeptInView when={inUse} style={styles.field}>
+    <KeptInView inUse={inUse} appears={appears} style={styles.field}>
       <Text variant="label" tone="faint">
         {label}
       </Text>
-      <View style={styles.line}>
-        <View style={[styles.box, { backgroundColor: colors.fill, borderColor }]}>{children}</View>
-        {beside && <View style={styles.beside}>{beside}</View>}
-      </View>
+      {beside ? (
+        <View style={styles.line}>
+          {box}
+          {beside}
+        </View>
+      ) : (
+        box
+      )}
       {error ? (
         <SpokenText role="alert" variant="caption" tone="danger">
           {error}
@@ -47,31 +62,19 @@ export function FieldFrame(props: FrameProps): ReactElement {
           </Text>
         )
       )}
-      {below}
+      {props.under}
+      {props.below}
     </KeptInView>
   );
 }
 
-type Props = FieldFrameProps & TextInputProps & { suffix?: string };
+type InputProps = TextInputProps & { suffix?: string };
 
-export function Field({
-  label,
-  hint,
-  error,
-  matched,
-  beside,
-  suffix,
-  onBlur,
-  ...input
-}: Props): ReactElement {
+function Input({ suffix, ...input }: InputProps): ReactElement {
   const { colors, scheme } = useTheme();
-  const [inUse, setInUse] = useState(false);
   return (
-    <FieldFrame {...{ label, hint, error, matched, beside, inUse }}>
+    <>
       <TextInput
-        aria-label={label}
-        aria-invalid={Boolean(error)}
-        accessibilityHint={error ?? hint}
         // What is typed here is private: keep it from autofill and the keyboard's suggestions.
         autoComplete="off"
         autoCorrect={false}
@@ -81,11 +84,6 @@ export function Field({
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.faint}
         style={[styles.input, { color: colors.text }]}
-        onFocus={() => setInUse(true)}
-        onBlur={(event) => {
-          setInUse(false);
-          onBlur?.(event);
-        }}
         {...input}
       />
       {suffix && (
@@ -93,6 +91,34 @@ export function Field({
           {suffix}
         </Text>
       )}
+    </>
+  );
+}
+
+interface Props extends FieldFrameProps, InputProps {
+  /** What differs for a second input in the same box. */
+  second?: InputProps;
+}
+
+export function Field(props: Props): ReactElement {
+  const { label, hint, error, matched, appears, beside, under, second, onBlur, ...first } = props;
+  const { colors } = useTheme();
+  const [inUse, setInUse] = useState(false);
+  const input: InputProps = {
+    'aria-label': label,
+    accessibilityHint: error ?? hint,
+    onFocus: () => setInUse(true),
+    onBlur: (event) => {
+      setInUse(false);
+      onBlur?.(event);
+    },
+    ...first,
+  };
+  return (
+    <FieldFrame {...{ label, hint, error, matched, appears, beside, under, inUse }}>
+      <Input aria-invalid={Boolean(error)} {...input} />
+      {second && <View style={[styles.partition, { backgroundColor: colors.outline }]} />}
+      {second && <Input aria-invalid={Boolean(error)} {...input} {...second} />}
     </FieldFrame>
   );
 }
@@ -100,19 +126,14 @@ export function Field({
 const styles = StyleSheet.create({
   field: { gap: 6 },
   line: { flexDirection: 'row', gap: SPACE.sm },
-  box: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: RADIUS.field,
-    borderWidth: 1,
-  },
-  beside: { flex: 1 },
+  box: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.field, borderWidth: 1 },
+  partition: { width: 1, alignSelf: 'stretch' },
+  shared: { flex: 1 },
   input: {
     ...TYPE.strong,
     flex: 1,
     minWidth: 0,
-    minHeight: 48,
+    minHeight: TARGET,
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.field,
   },

@@ -54,9 +54,15 @@ export function FormScroll({ style, children }: Props): ReactElement {
   );
 }
 
-export function KeptInView({ when, ...view }: Props & { when: boolean }): ReactElement {
+interface KeptProps extends Props {
+  inUse: boolean;
+  appears?: boolean;
+}
+
+export function KeptInView({ inUse, appears, ...view }: KeptProps): ReactElement {
   const keep = use(Keeper);
   const part = useRef<View>(null);
-  useEffect(() => (when ? keep?.(part.current) : undefined), [when, keep]);
+  useEffect(() => (appears ? keep?.(part.current) : undefined), [appears, keep]);
+  useEffect(() => (inUse ? keep?.(part.current) : undefined), [inUse, keep]);
   return <View ref={part} collapsable={false} {...view} />;
 }

@@ -1,6 +1,6 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
 import { RADIUS } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { ColorName } from '@/types/theme';
@@ -14,12 +14,13 @@ interface Props {
   size?: number;
   tone?: ColorName;
   color?: string;
+  style?: StyleProp<TextStyle>;
 }
 
 /** Always beside words or inside a labelled control, so screen readers skip it. */
-export function Icon({ name, size = 22, tone = 'accent', color }: Props): ReactElement {
+export function Icon({ name, size = 22, tone = 'accent', color, style }: Props): ReactElement {
   const { colors } = useTheme();
-  return <MaterialIcons aria-hidden name={name} size={size} color={color ?? colors[tone]} />;
+  return <MaterialIcons aria-hidden {...{ name, size, style }} color={color ?? colors[tone]} />;
 }
 
 interface BadgeProps extends Props {

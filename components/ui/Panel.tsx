@@ -4,11 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE, TARGET } from '@/constants/theme';
 import { COMMON } from '@/constants/wording/common';
 import { useTheme } from '@/hooks/useTheme';
-import { Body, type BodyProps } from './Body';
+import { ScrollWithFooter, type ScrollWithFooterProps } from './ScrollWithFooter';
 import { Button } from './Button';
 import { Text } from './Text';
 
-interface Props extends BodyProps {
+interface Props extends ScrollWithFooterProps {
   title?: string;
   onBack?: () => void;
   /** The tab bar already keeps clear of the home bar. */
@@ -16,7 +16,7 @@ interface Props extends BodyProps {
 }
 
 /** An inner screen's frame. */
-export function Panel({ title, onBack, aboveTabBar, ...body }: Props): ReactElement {
+export function Panel({ title, onBack, aboveTabBar, ...content }: Props): ReactElement {
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -53,7 +53,7 @@ export function Panel({ title, onBack, aboveTabBar, ...body }: Props): ReactElem
             </Text>
           </View>
         )}
-        <Body {...body} />
+        <ScrollWithFooter {...content} />
       </View>
     </KeyboardAvoidingView>
   );

@@ -1,6 +1,5 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE, TARGET } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
@@ -13,23 +12,16 @@ export function Screen({ children }: { children: ReactNode }): ReactElement {
 }
 
 interface ScrollProps {
-  /** A change of this is news at the top of the screen, which is then scrolled into view. */
-  backToTopOn?: string;
+  ref?: Ref<ScrollView>;
   children: ReactNode;
 }
 
 /** The scrolling part of a screen. Its title scrolls too, to leave small phones some room. */
-export function ScreenScroll({ backToTopOn, children }: ScrollProps): ReactElement {
-  const scroller = useRef<ScrollView>(null);
-  const animated = !useReducedMotion();
-  useEffect(() => {
-    scroller.current?.scrollTo({ y: 0, animated });
-  }, [backToTopOn, animated]);
-
+export function ScreenScroll({ ref, children }: ScrollProps): ReactElement {
   return (
     // A sheet's taps pass through its ancestors, even out of a Modal.
     <ScrollView
-      ref={scroller}
+      ref={ref}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
@@ -67,7 +59,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     columnGap: SPACE.sm,
     minHeight: TARGET,
-    marginTop: SPACE.xs,
+    marginBottom: -SPACE.xs,
   },
   title: { flexGrow: 1 },
 });

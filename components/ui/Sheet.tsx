@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type Text as NativeText } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,25 +7,25 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { COLUMN, MOTION_MS, RADIUS, SPACE } from '@/constants/theme';
 import { COMMON } from '@/constants/wording/common';
 import { useTheme } from '@/hooks/useTheme';
-import { Body, type BodyProps } from './Body';
+import { ScrollWithFooter, type ScrollWithFooterProps } from './ScrollWithFooter';
 import { Button } from './Button';
 import { OverlayHost, OverlayLayer } from './Overlay';
 import { Text } from './Text';
 
-interface Props extends BodyProps {
+interface Props extends ScrollWithFooterProps {
   title: string;
   onClose: () => void;
-  /** A question that takes the sheet's place until it is answered. The form keeps its input. */
+  /** A question that covers the sheet until it is answered. */
   dialog?: ReactNode;
 }
 
 const RISE = 48;
 const CLOSING = { distance: 90, velocity: 900 };
 
-export function Sheet({ title, onClose, dialog, ...body }: Props): ReactElement {
+export function Sheet({ title, onClose, dialog, ...content }: Props): ReactElement {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
+  const heading = useRef<NativeText>(null);
   const offset = useSharedValue(RISE);
   const position = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   useEffect(() => offset.set(withTiming(0, { duration: MOTION_MS.quick })), [offset]);
@@ -39,10 +39,15 @@ export function Sheet({ title, onClose, dialog, ...body }: Props): ReactElement 
       else offset.set(withTiming(0, { duration: MOTION_MS.quick }));
     });
 
-  const frame = { backgroundColor: colors.card, paddingBottom: bottom, maxHeight: height * 0.88 };
+  const frame = { backgroundColor: colors.card, paddingBottom: bottom };
   return (
     <OverlayHost label={title}>
-      <OverlayLayer placement="flex-end" hidden={Boolean(dialog)} onClose={onClose}>
+      <OverlayLayer
+        placement="flex-end"
+        heading={heading}
+        covered={Boolean(dialog)}
+        onClose={onClose}
+      >
         <Animated.View testID="sheet" style={[styles.sheet, frame, position]}>
           <GestureDetector gesture={drag}>
             <View collapsable={false} style={styles.header}>
@@ -51,7 +56,7 @@ export function Sheet({ title, onClose, dialog, ...body }: Props): ReactElement 
                 style={[styles.handle, { backgroundColor: colors.outline }]}
               />
               <View style={styles.titleLine}>
-                <Text role="heading" aria-level={1} variant="title">
+                <Text ref={heading} role="heading" aria-level={1} variant="title">
                   {title}
                 </Text>
                 <Button
@@ -65,7 +70,7 @@ export function Sheet({ title, onClose, dialog, ...body }: Props): ReactElement 
               </View>
             </View>
           </GestureDetector>
-          <Body {...body} />
+          <ScrollWithFooter {...content} problem={dialog ? undefined : content.problem} />
         </Animated.View>
       </OverlayLayer>
       {dialog}
@@ -77,6 +82,7 @@ const styles = StyleSheet.create({
   sheet: {
     ...COLUMN,
     flexShrink: 1,
+    marginTop: SPACE.lg,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
   },

@@ -2,55 +2,58 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { COMMON } from '@/constants/wording/common';
-import { toThousandths } from '@/lib/format/numbers';
-import { within, type Range } from '@/lib/format/units';
+import { announce } from '@/lib/device/announce';
 import { Button } from './Button';
-import { SpokenText } from './Text';
+import { Text } from './Text';
 
 interface Props {
   label: string;
   value: number;
-  range: Range;
-  step: number;
+  /** Ascending. */
+  steps: readonly number[];
   format: (value: number) => string;
+  /** For beside a heading. */
+  small?: boolean;
   onChange: (value: number) => void;
   testID: string;
 }
 
+type Direction = 'up' | 'down';
+
 const REPEAT_MS = 140;
 
-/** Counts in whole thousandths, because adding 0.005 again and again drifts past the limit. */
-export function Stepper({
-  label,
-  value,
-  range,
-  step,
-  format,
-  onChange,
-  testID,
-}: Props): ReactElement {
-  const [held, setHeld] = useState<1 | -1 | null>(null);
-  const stepped = (direction: number): number =>
-    (toThousandths(value) + direction * toThousandths(step)) / 1000;
+export function Stepper(props: Props): ReactElement {
+  const { label, value, steps, format, small, onChange, testID } = props;
+  const [held, setHeld] = useState<Direction | null>(null);
+  const next = {
+    up: steps.find((step) => step > value),
+    down: steps.findLast((step) => step < value),
+  };
 
-  const repeat = useEffectEvent((direction: number) => {
-    if (within(stepped(direction), range)) onChange(stepped(direction));
-    else setHeld(null);
-  });
+  function step(direction: Direction): void {
+    const stepped = next[direction];
+    if (stepped === undefined) return setHeld(null);
+    onChange(stepped);
+    announce(format(stepped));
+  }
+
+  const repeat = useEffectEvent(step);
   useEffect(() => {
     if (held === null) return undefined;
     const timer = setInterval(() => repeat(held), REPEAT_MS);
     return () => clearInterval(timer);
   }, [held]);
 
-  const button = (direction: 1 | -1): ReactElement => (
+  const button = (direction: Direction): ReactElement => (
     <Button
       iconOnly
-      icon={direction > 0 ? 'add' : 'remove'}
-      label={direction > 0 ? COMMON.raise(label) : COMMON.lower(label)}
-      testID={`${testID}-${direction > 0 ? 'up' : 'down'}`}
-      disabled={!within(stepped(direction), range)}
-      onPress={() => onChange(stepped(direction))}
+      inPlace
+      look={small ? 'quiet' : 'primary'}
+      icon={direction === 'up' ? 'add' : 'remove'}
+      label={direction === 'up' ? COMMON.raise(label) : COMMON.lower(label)}
+      testID={`${testID}-${direction}`}
+      disabled={next[direction] === undefined}
+      onPress={() => step(direction)}
       onLongPress={() => setHeld(direction)}
       onPressOut={() => setHeld(null)}
     />
@@ -58,11 +61,17 @@ export function Stepper({
 
   return (
     <View style={styles.stepper}>
-      {button(-1)}
-      <SpokenText testID={testID} variant="number" centered>
+      {button('down')}
+      <Text
+        role="status"
+        testID={testID}
+        variant={small ? 'strong' : 'number'}
+        centered
+        style={styles.value}
+      >
         {format(value)}
-      </SpokenText>
-      {button(1)}
+      </Text>
+      {button('up')}
     </View>
   );
 }
@@ -74,4 +83,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACE.sm,
   },
+  // Wide enough for any strength, so that the buttons stay under the finger.
+  value: { minWidth: 56 },
 });

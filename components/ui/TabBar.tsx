@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { ColorName } from '@/types/theme';
+import { TAB_ROLES } from './access';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -29,14 +30,15 @@ export function TabBar({ tabs, current, behind, onSelect }: Props): ReactElement
         { backgroundColor: colors[behind], paddingBottom: Math.max(bottom, SPACE.md) },
       ]}
     >
-      <View role="tablist" style={[styles.bar, surface]}>
+      <View {...TAB_ROLES.bar} style={[styles.bar, surface]}>
         {tabs.map(({ name, label, icon }) => {
           const selected = name === current;
           const tone = selected ? 'onGround' : 'onGroundFaint';
           return (
             <Tappable
               key={name}
-              role="tab"
+              inPlace
+              role={TAB_ROLES.tab}
               aria-selected={selected}
               testID={`tab-${name.toLowerCase()}`}
               onPress={() => onSelect(name)}
@@ -57,14 +59,14 @@ export function TabBar({ tabs, current, behind, onSelect }: Props): ReactElement
 
 const styles = StyleSheet.create({
   space: { paddingHorizontal: SPACE.md, paddingTop: 6 },
-  bar: { flexDirection: 'row', minHeight: 68, padding: 6, borderRadius: RADIUS.tabBar },
+  bar: { flexDirection: 'row', padding: SPACE.xs, borderRadius: RADIUS.tabBar },
   tab: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    paddingTop: 2,
-    borderRadius: 16,
+    paddingVertical: SPACE.xs,
+    borderRadius: 18,
   },
   label: { fontSize: 12, fontWeight: '700' },
   dot: { width: 5, height: 5, borderRadius: RADIUS.round },

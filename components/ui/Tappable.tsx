@@ -1,32 +1,43 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import { TARGET } from '@/constants/theme';
+import { useTapShield } from '@/hooks/useTapShield';
 import { haptics } from '@/lib/device/haptics';
-import { spaceBarPress } from './keyboardAccess';
+import { spaceBarPress } from './access';
+import { noteTap } from './lastTapped';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
+  /** The tap moves nothing, so the next may follow at once. Any other raises the tap shield. */
+  inPlace?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Under every control: a thumb-sized target that shows and feels the press. */
 export function Tappable({
   onPress,
+  inPlace,
   style,
   role = 'button',
   ...props
 }: TappableProps): ReactElement {
+  const shield = useTapShield();
+  const self = useRef<View>(null);
   return (
     <Pressable
+      ref={self}
       role={role}
       onPress={() => {
         haptics.tap();
+        noteTap(self);
+        if (!inPlace) shield.raise();
         onPress();
       }}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement, type Ref } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { LARGEST_TEXT, TYPE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
@@ -6,6 +6,7 @@ import { announce } from '@/lib/device/announce';
 import type { ColorName } from '@/types/theme';
 
 interface Props extends TextProps {
+  ref?: Ref<NativeText>;
   variant?: keyof typeof TYPE;
   tone?: ColorName;
   centered?: boolean;

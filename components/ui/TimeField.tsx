@@ -1,14 +1,14 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import {
-  useController,
-  type FieldPathByValue,
-  type FieldValues,
-  type UseFormReturn,
-} from 'react-hook-form';
+import type { ReactElement } from 'react';
 import { TIME_PROBLEMS } from '@/constants/wording/common';
-import { readsAs, type ClockTime } from '@/lib/format/instants';
-import type { ClockTimeProblem } from '@/lib/format/parseClockTime';
-import { TimeInput } from './TimeInput';
+import {
+  readTypedTime,
+  type ClockTimeProblem,
+  type TimeMeaning,
+} from '@/lib/format/parseClockTime';
+import { clockTimeOf, type ClockTime } from '@/lib/time/localTime';
+import { readsAs } from '@/lib/time/occurrences';
+import type { PickerProps } from './pickerProps';
+import { TimePicker } from './Pickers';
 
 /** An instant, not a clock time: it is fixed when picked, so that nothing else can move it. */
 export interface TimeValue {
@@ -17,44 +17,30 @@ export interface TimeValue {
   unreadable?: ClockTimeProblem;
 }
 
-interface Props<Form extends FieldValues> {
-  form: UseFormReturn<Form>;
-  name: FieldPathByValue<Form, TimeValue>;
-  label: string;
-  hint: (shownMs: number) => string;
-  /** What is wrong with the instant now held, which can change as the clock moves. */
-  error?: string;
-  /** Null hides the field. */
-  shownMs: number | null;
-  clock24: boolean;
-  resolve: (time: ClockTime) => number;
-  testID: string;
+interface Props extends PickerProps {
+  value: TimeValue;
+  meaning: TimeMeaning;
+  onChange: (value: TimeValue) => void;
 }
 
-export function TimeField<Form extends FieldValues>(props: Props<Form>): ReactNode {
-  const { form, name, error: instantError, resolve, hint, shownMs, ...input } = props;
-  const errorFor = ({ unreadable }: TimeValue): string | undefined =>
-    unreadable ? TIME_PROBLEMS[unreadable] : instantError;
-  const { field } = useController({ control: form.control, name, rules: { validate: errorFor } });
-  const value: TimeValue = field.value;
-
-  const revalidate = useEffectEvent(() => void form.trigger(name));
-  useEffect(() => revalidate(), [instantError]);
-
-  if (shownMs === null) return null;
-
+export function TimeField({ value, meaning, onChange, error, ...picker }: Props): ReactElement {
+  const { shownMs, face } = picker;
   // When daylight saving repeats an hour, picking the time already shown must not move it.
-  const instantOf = (time: ClockTime): number => (readsAs(shownMs, time) ? shownMs : resolve(time));
+  const resolve = (time: ClockTime): number =>
+    readsAs(shownMs, time, face.zone) ? shownMs : meaning.resolve(time);
+
+  function type(typed: string): void {
+    const { value: ms, problem } = readTypedTime(typed, face.clock24, { ...meaning, resolve });
+    onChange({ ms: ms ?? value.ms, typed, unreadable: problem });
+  }
+
   return (
-    <TimeInput
-      {...input}
-      shownMs={shownMs}
-      hint={hint(shownMs)}
+    <TimePicker
+      {...picker}
       typed={value.typed}
-      error={errorFor(value)}
-      onPick={({ value: time, problem }, typed) =>
-        field.onChange({ ms: time ? instantOf(time) : value.ms, typed, unreadable: problem })
-      }
+      error={value.unreadable ? TIME_PROBLEMS[value.unreadable] : error}
+      onPick={(ms) => onChange({ ms: resolve(clockTimeOf(ms, face.zone)) })}
+      onType={type}
     />
   );
 }

@@ -2,8 +2,6 @@ export const CHART = {
   max: (bac: string): string => `Max ${bac}`,
   peak: (bac: string): string => `Peak ${bac}`,
   highSide: (bac: string): string => `High side ${bac}`,
-  end: (time: string): string => `End ${time}`,
-  nextFit: (time: string): string => `Next fit ${time}`,
   reading: (bac: string, time: string): string => `${bac} at ${time}`,
   summary: (peak: string, time: string, highSide: string, max: string): string =>
     `Chart of the estimate. It peaks at ${peak} at ${time}, with a high side of ${highSide}. The maximum is ${max}.`,

@@ -3,15 +3,28 @@ export const PROFILE = {
   intro: 'The estimate needs these. They stay on this phone.',
   editNote: 'Changes apply to tonight at once. Past nights keep the profile that they ended with.',
   weight: 'Body weight',
+  pounds: 'Pounds',
   sex: 'Sex for the formula',
   sexWhy: 'The formula uses it for the share of the body that is water.',
   sexes: { female: 'Female', male: 'Male' },
   standardDrink: 'Standard drink',
   standardDrinkWhy: 'The signal tests one drink of this much alcohol.',
   standardDrinkGrams: 'Or another size',
-  standardSizes: [
-    { grams: 8, where: 'UK' },
-    { grams: 10, where: 'Australia' },
-    { grams: 14, where: 'US' },
-  ],
+  standardSizes: new Map([
+    [8, 'UK'],
+    [10, 'Australia'],
+    [14, 'US'],
+  ]),
+  ownRegion: 'Your region',
+  echo: (weight: string): string => `That is ${weight}.`,
+  missing: {
+    both: 'Enter your weight and choose a sex.',
+    weight: 'Enter your weight.',
+    sex: 'Choose a sex for the formula.',
+    standardDrink: 'Check the size of the standard drink.',
+  },
+  checkTitle: 'Is the unit right?',
+  checkMessage: (typed: string, other: string): string =>
+    `You entered ${typed}, which is ${other}. The wrong unit would make every estimate too low.`,
+  checkConfirm: (typed: string): string => `Save ${typed}`,
 };

@@ -25,7 +25,7 @@ export const STATEMENTS = [
 ] as const;
 
 export const GATE = {
-  title: 'Before you start',
+  purpose: 'Paces your drinks against a maximum that you choose.',
   age: 'I am of legal drinking age where I am',
   understand: 'I understand',
   continue: 'Continue',
@@ -36,7 +36,7 @@ export const GATE = {
 export const TROUBLE = {
   unreadable: {
     title: 'Your data can’t be read',
-    message: 'Nothing has been erased. Try again, or restart the app.',
+    message: 'Nothing that you saved has been erased. Try again, or restart the app.',
   },
   newer_version: {
     title: 'This data needs a newer app',

@@ -1,4 +1,4 @@
-import { OpenError } from '@/lib/storage/types';
+import { StorageError } from '@/lib/storage/types';
 
 /** Long enough for the page that a reload replaces to let go. */
 const PATIENCE_MS = 1500;
@@ -15,7 +15,7 @@ export async function claimDatabase(): Promise<void> {
         // Never settles, so the lock is held until the tab closes.
         return new Promise(() => {});
       })
-      .catch(() => reject(new OpenError('open_elsewhere')));
+      .catch(() => reject(new StorageError('open_elsewhere')));
   });
   claimed = true;
 }

@@ -10,6 +10,3 @@ export const DRAWN_AHEAD_MINUTES = 12 * 60;
 
 /** From here on, the signal adds its emergency line. */
 export const VERY_HIGH_PCT = 0.2;
-
-/** Absorbs floating-point noise in comparisons. */
-export const TOLERANCE_PCT = 1e-9;

@@ -2,9 +2,9 @@ import { MINUTE_MS } from '@/constants/time';
 import { checkPlan } from './checks';
 import { DRAWN_AHEAD_MINUTES } from './constants';
 import { drawCurve, drawHighSide } from './drawing';
-import { exceeds, minuteOf } from './formulas';
-import { advise } from './pacing';
-import { minutesAbove, peakOf } from './readings';
+import { minuteOf } from './formulas';
+import { advise, endHasPassed } from './pacing';
+import { comingPeakOf, peakOf } from './readings';
 import { onwardFrom, simulate } from './timeline';
 import type { EstimateInput, NightEstimate } from './types';
 
@@ -12,16 +12,13 @@ import type { EstimateInput, NightEstimate } from './types';
 export function estimateNight(input: EstimateInput): NightEstimate {
   checkPlan(input);
   const timeline = simulate(input.drinks, input);
-
-  // A clock set back must not turn a wait into green.
-  const nowMin = minuteOf(Math.max(input.nowMs, input.stepsFromMs));
+  const nowMin = minuteOf(input.nowMs);
   const { guidance, reason } = advise(timeline, input, nowMin);
 
   const night = onwardFrom(timeline, minuteOf(input.startMs));
   const peak = peakOf(night, 'bacPct');
   const atOnce = peakOf(night, 'highSidePct');
   const highSidePeak = atOnce.bacPct < peak.bacPct ? peak : atOnce;
-  const ahead = peakOf(onwardFrom(timeline, nowMin), 'bacPct');
 
   return {
     nowMs: nowMin * MINUTE_MS,
@@ -31,8 +28,8 @@ export function estimateNight(input: EstimateInput): NightEstimate {
     peakAtMs: peak.tMs,
     highSidePeakBacPct: highSidePeak.bacPct,
     highSidePeakAtMs: highSidePeak.tMs,
-    comingPeak: exceeds(ahead.bacPct, guidance.currentBacPct) ? ahead : null,
-    minutesAboveMax: minutesAbove(night, input.maxBacPct),
+    comingPeak: comingPeakOf(timeline, nowMin),
+    endPassed: endHasPassed(input),
     guidance,
     reason,
   };

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@/constants/time';
 import type { Body } from '@/types/records';
-import { ABSORPTION_MINUTES, DISTRIBUTION_RATIO, TOLERANCE_PCT } from './constants';
+import { ABSORPTION_MINUTES, DISTRIBUTION_RATIO } from './constants';
 
 /** Whole minutes since the epoch: the engine's only unit of time. */
 export function minuteOf(ms: number): number {
@@ -21,9 +21,4 @@ export function unabsorbedShare(minutesSince: number): number {
 export function lonePeakPct(grams: number, body: Body): number {
   const eliminatedPct = (body.eliminationRatePctPerH * ABSORPTION_MINUTES) / 60;
   return Math.max(0, dosePct(grams, body) - eliminatedPct);
-}
-
-/** The one comparison of estimates. Written so that NaN counts as too much. */
-export function exceeds(bacPct: number, limitPct: number): boolean {
-  return !(bacPct <= limitPct + TOLERANCE_PCT);
 }

@@ -5,7 +5,8 @@ export {
   VERY_HIGH_PCT,
 } from './constants';
 export { estimateNight } from './estimateNight';
-export { dosePct, exceeds } from './formulas';
-export { standardDrinkCanFit } from './pacing';
-export { peakSince, remainingPct, unabsorbedPct, whatIf } from './questions';
-export type { BacPoint, Guidance, Intake, NightEstimate } from './types';
+export { dosePct } from './formulas';
+export { levelAt, stillCounting, unabsorbedPct } from './level';
+export { fitTimes, standardDrinkCanFit } from './pacing';
+export { reviewNight } from './reviewNight';
+export type { BacPoint, EstimateInput, Intake, Level, NightEstimate } from './types';

@@ -1,9 +1,12 @@
-import { LONGEST_NIGHT_MS, MINUTE_MS } from '@/constants/time';
+import { LONGEST_NIGHT_MS } from '@/constants/limits';
+import { MINUTE_MS } from '@/constants/time';
+import { exceeds } from '@/lib/math/exceeds';
 import type { Body } from '@/types/records';
+import { checkIntake, checkPlan } from './checks';
 import { ABSORPTION_MINUTES, PACING_STEP_MINUTES } from './constants';
-import { dosePct, exceeds, lonePeakPct, minuteOf } from './formulas';
+import { dosePct, lonePeakPct, minuteOf } from './formulas';
 import { peakWithDose } from './readings';
-import { bacAt, firstWhere, type Timeline } from './timeline';
+import { bacAt, firstWhere, simulate, type Timeline } from './timeline';
 import type { EstimateInput, Guidance, Reason } from './types';
 
 export function standardDrinkCanFit(
@@ -13,18 +16,22 @@ export function standardDrinkCanFit(
   return !exceeds(lonePeakPct(person.standardDrinkGrams, person), maxBacPct);
 }
 
-/** The first minute, from now to the night's end, at which a standard drink keeps the maximum. */
-function findNextFit(timeline: Timeline, input: EstimateInput, nowMin: number): number | null {
-  const endMin = minuteOf(input.plannedEndMs ?? input.startMs + LONGEST_NIGHT_MS);
-  if (nowMin > endMin) return null;
+export function endHasPassed({ plannedEndMs, nowMs }: EstimateInput): boolean {
+  return plannedEndMs !== null && minuteOf(nowMs) > minuteOf(plannedEndMs);
+}
 
-  // Steps count from the last change, not from now, so that a promised time does not wander.
+/** The first minute, from now to the night's end, at which a drink of `grams` keeps the maximum. */
+function findNextFit(timeline: Timeline, input: EstimateInput, grams: number): number | null {
+  const nowMin = minuteOf(input.nowMs);
+  const endMin = minuteOf(input.plannedEndMs ?? input.startMs + LONGEST_NIGHT_MS);
+
+  // Steps count from a fixed time, not from now, so that a promised time does not wander.
   const originMin = minuteOf(input.stepsFromMs);
   const stepAt = (minute: number): number => Math.floor((minute - originMin) / PACING_STEP_MINUTES);
   const minuteAt = (step: number): number => originMin + step * PACING_STEP_MINUTES;
-  const standardPct = dosePct(input.standardDrinkGrams, input);
+  const addedPct = dosePct(grams, input);
   const fits = (step: number): boolean =>
-    !exceeds(peakWithDose(timeline, minuteAt(step), standardPct), input.maxBacPct);
+    !exceeds(peakWithDose(timeline, minuteAt(step), addedPct), input.maxBacPct);
 
   // Once every drink has begun, a step that fits is followed only by steps that fit, so those can
   // be bisected. Any steps before that are tried one by one.
@@ -34,11 +41,23 @@ function findNextFit(timeline: Timeline, input: EstimateInput, nowMin: number): 
   while (step < pastEnd && minuteAt(step) < lastDrinkMin && !fits(step)) step++;
   if (minuteAt(step) >= lastDrinkMin) step = firstWhere(step, pastEnd, fits);
 
-  return step < pastEnd ? Math.max(nowMin, minuteAt(step)) : null;
+  const fitMin = Math.max(nowMin, minuteAt(step));
+  return fitMin <= endMin ? fitMin : null;
 }
 
-function whyNothingFits(input: EstimateInput, nowMin: number): Reason {
-  if (input.plannedEndMs !== null && nowMin > minuteOf(input.plannedEndMs)) return 'end_passed';
+/** Simulates once, then gives the signal's search for a drink of any size. Null is no time at all. */
+export function fitTimes(input: EstimateInput): (grams: number) => number | null {
+  checkPlan(input);
+  const timeline = simulate(input.drinks, input);
+  return (grams) => {
+    checkIntake({ atMs: input.nowMs, grams });
+    const fitMin = findNextFit(timeline, input, grams);
+    return fitMin === null ? null : fitMin * MINUTE_MS;
+  };
+}
+
+function whyNothingFits(input: EstimateInput): Reason {
+  if (endHasPassed(input)) return 'end_passed';
   if (!standardDrinkCanFit(input, input.maxBacPct)) return 'standard_drink_too_much';
   return input.plannedEndMs === null ? 'wait_outlasts_night' : 'wait_outlasts_end';
 }
@@ -49,7 +68,7 @@ export function advise(
   nowMin: number,
 ): { guidance: Guidance; reason: Reason } {
   const currentBacPct = bacAt(timeline, nowMin);
-  const fitMin = findNextFit(timeline, input, nowMin);
+  const fitMin = findNextFit(timeline, input, input.standardDrinkGrams);
 
   let state: Guidance['state'] = 'wait';
   if (exceeds(currentBacPct, input.maxBacPct)) state = 'above_max';
@@ -59,6 +78,6 @@ export function advise(
   const nextFitAt = fitMin === null ? null : new Date(fitMin * MINUTE_MS).toISOString();
   return {
     guidance: { state, nextFitAt, currentBacPct },
-    reason: state === 'none_before_end' ? whyNothingFits(input, nowMin) : state,
+    reason: state === 'none_before_end' ? whyNothingFits(input) : state,
   };
 }

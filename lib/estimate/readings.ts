@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@/constants/time';
-import { ABSORPTION_MINUTES, TOLERANCE_PCT } from './constants';
-import { exceeds } from './formulas';
-import { bacOn, indexAt, type Timeline } from './timeline';
+import { exceeds, TOLERANCE_PCT } from '@/lib/math/exceeds';
+import { ABSORPTION_MINUTES } from './constants';
+import { bacOn, indexAt, onwardFrom, type Timeline } from './timeline';
 import type { BacPoint } from './types';
 
 /** The earliest highest point. Stretches are straight, so it is always at the start of one. */
@@ -11,6 +11,12 @@ export function peakOf(timeline: Timeline, line: 'bacPct' | 'highSidePct'): BacP
     if (timeline[index][line] > highest[line]) highest = timeline[index];
   }
   return { tMs: highest.fromMin * MINUTE_MS, bacPct: highest[line] };
+}
+
+export function comingPeakOf(timeline: Timeline, nowMin: number): BacPoint | null {
+  const ahead = onwardFrom(timeline, nowMin);
+  const peak = peakOf(ahead, 'bacPct');
+  return exceeds(peak.bacPct, ahead[0].bacPct) ? peak : null;
 }
 
 /** The peak from `atMin` onward, if one more dose were taken then. */

@@ -12,7 +12,7 @@ export interface EstimateInput extends Body {
   maxBacPct: number;
   startMs: number;
   plannedEndMs: number | null;
-  /** The night's last change. Pacing steps count from here, and "now" is never earlier. */
+  /** Where the pacing steps count from. Not after `nowMs`. */
   stepsFromMs: number;
   nowMs: number;
 }
@@ -20,6 +20,12 @@ export interface EstimateInput extends Body {
 export interface BacPoint {
   tMs: number;
   bacPct: number;
+}
+
+export interface Level {
+  bacPct: number;
+  /** The highest point still ahead, or null when nothing ahead is higher. */
+  comingPeak: BacPoint | null;
 }
 
 export interface Guidance {
@@ -49,9 +55,8 @@ export interface NightEstimate {
   peakAtMs: number;
   highSidePeakBacPct: number;
   highSidePeakAtMs: number;
-  /** The highest point still ahead, or null when nothing ahead is higher than now. */
-  comingPeak: BacPoint | null;
-  minutesAboveMax: number;
+  comingPeak: Level['comingPeak'];
+  endPassed: boolean;
   guidance: Guidance;
   reason: Reason;
 }

@@ -1,36 +1,64 @@
-import { parseNumber, type NumberProblem } from './parseNumber';
+import { NUMBER_PROBLEMS } from '@/constants/wording/common';
+import { clamp } from '@/lib/math/range';
+import type { Range } from '@/types/range';
+import { formatRange } from './numbers';
+import { parseAmount, parseStonesAndPounds, type TypingProblem } from './parseAmount';
 import type { Parsed } from './typedText';
-import { inUnit, UNITS, within, type Range, type Unit } from './units';
+import { inStonesAndPounds, inUnit, typeableRange, UNITS, unitsLike, type Unit } from './units';
 
 /** The content of a number field. */
 export interface Amount<U extends Unit = Unit> {
   text: string;
+  /** The second box, which only stones have. */
+  pounds: string;
   unit: U;
-  /** The metric value that `text` rounds, until the user types. It stops rounding from drifting. */
+  /** The stored value that the text rounds, until the user types. */
   exact: number | null;
 }
 
-export type AmountProblem = NumberProblem | 'out_of_range';
+type AmountProblem = TypingProblem | 'too_small' | 'too_large' | 'unit_beside_pounds';
 
-export function typedAmount<U extends Unit>(text: string, unit: U): Amount<U> {
-  return { text, unit, exact: null };
+/** The metric value or the problem, and the unit that the text was read in. */
+export type Reading = Parsed<number, AmountProblem> & { unit: Unit };
+
+export function typedAmount<U extends Unit>(text: string, unit: U, pounds = ''): Amount<U> {
+  return { text, pounds, unit, exact: null };
 }
 
-export function storedAmount<U extends Unit>(metric: number, unit: U): Amount<U> {
-  return { text: String(inUnit(metric, unit)), unit, exact: metric };
+export function storedAmount<U extends Unit>(exact: number, unit: U): Amount<U> {
+  if (unit !== 'st') return { text: String(inUnit(exact, unit)), pounds: '', unit, exact };
+  const { stones, pounds } = inStonesAndPounds(exact);
+  return { text: String(stones), pounds: String(pounds), unit, exact };
 }
 
-/** The metric value, if it is within `range`. */
-export function readAmount(amount: Amount, range: Range): Parsed<number, AmountProblem> {
-  if (amount.exact !== null) return { value: amount.exact };
-  const parsed = parseNumber(amount.text, amount.unit);
-  if (parsed.problem) return parsed;
-  const metric = parsed.value * UNITS[amount.unit].metric;
-  return within(metric, range) ? { value: metric } : { problem: 'out_of_range' };
+/** People type the number before they tap its unit, so only a stored value is converted. */
+export function switchUnit<U extends Unit>(amount: Amount<U>, unit: U): Amount<U> {
+  return amount.exact === null ? { ...amount, unit } : storedAmount(amount.exact, unit);
 }
 
-/** A valid amount is converted. Other text stays as typed, since it may suit the new unit. */
-export function switchUnit<U extends Unit>(amount: Amount<U>, unit: U, range: Range): Amount<U> {
-  const { value } = readAmount(amount, range);
-  return value === undefined ? typedAmount(amount.text, unit) : storedAmount(value, unit);
+export function readAmount({ text, pounds, unit: selected, exact }: Amount, range: Range): Reading {
+  if (exact !== null) return { value: exact, unit: selected };
+  const twoBoxes = selected === 'st' && pounds.trim() !== '';
+  const { value, problem } = twoBoxes
+    ? parseStonesAndPounds(text, pounds)
+    : parseAmount(text, selected);
+  if (twoBoxes && problem === 'other_unit') return { problem: 'unit_beside_pounds', unit: 'st' };
+  if (problem) return { problem, unit: selected };
+
+  const { metric, unit } = value;
+  const typeable = typeableRange(range, unit);
+  if (metric < typeable.min) return { problem: 'too_small', unit };
+  if (metric > typeable.max) return { problem: 'too_large', unit };
+  return { value: clamp(metric, range.min, range.max), unit };
+}
+
+export function describeProblem({ problem, unit }: Reading, range: Range): string | undefined {
+  if (problem === 'empty') return NUMBER_PROBLEMS.empty(formatRange(range, unit));
+  if (problem === 'too_small' || problem === 'too_large') {
+    return NUMBER_PROBLEMS.out_of_range(formatRange(range, unit));
+  }
+  if (problem === 'other_unit') {
+    return NUMBER_PROBLEMS.other_unit(unitsLike(unit).map((name) => UNITS[name].symbol));
+  }
+  return problem && NUMBER_PROBLEMS[problem];
 }

@@ -1,32 +1,47 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { TZDateMini } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { lightFormat } from 'date-fns/lightFormat';
 import { MINUTE_MS } from '@/constants/time';
-import { NEARBY_DAYS } from '@/constants/wording/common';
+import { NEARBY_DAYS, REPEATED_HOUR } from '@/constants/wording/common';
+import { dayOf, repeatOf } from '@/lib/time/localTime';
 
-export function formatTime(ms: number, clock24: boolean): string {
+/** How the user's clock reads. */
+export interface ClockFace {
+  zone: string;
+  clock24: boolean;
+}
+
+/** The bare reading, as a time field holds it. */
+export function formatClockTime(ms: number, { zone, clock24 }: ClockFace): string {
   // A no-break space, so that "PM" is never alone on a line.
-  return lightFormat(ms, clock24 ? 'HH:mm' : 'h:mm\u00a0a');
+  return lightFormat(new TZDateMini(ms, zone), clock24 ? 'HH:mm' : 'h:mm\u00a0a');
 }
 
-export function formatHour(ms: number, clock24: boolean): string {
-  return lightFormat(ms, clock24 ? 'HH:mm' : 'h a');
+export function formatTime(ms: number, face: ClockFace): string {
+  const repeat = repeatOf(ms, face.zone);
+  return formatClockTime(ms, face) + (repeat ? ` ${REPEATED_HOUR[repeat]}` : '');
 }
 
-export function formatDay(ms: number): string {
-  return format(ms, 'EEE d MMM');
+export function formatHour(ms: number, { zone, clock24 }: ClockFace): string {
+  return lightFormat(new TZDateMini(ms, zone), clock24 ? 'HH:mm' : 'h a');
 }
 
-export function formatDate(ms: number): string {
-  return format(ms, 'EEE d MMM yyyy');
+const DATE_PATTERNS = {
+  weekday: 'EEE',
+  dayOfMonth: 'd MMM',
+  day: 'EEE d MMM',
+  full: 'EEE d MMM yyyy',
+  month: 'MMMM yyyy',
+};
+
+export type DateStyle = keyof typeof DATE_PATTERNS;
+
+export function formatDate(ms: number, style: DateStyle, zone: string): string {
+  return format(new TZDateMini(ms, zone), DATE_PATTERNS[style]);
 }
 
-export function formatMonth(ms: number): string {
-  return format(ms, 'MMMM yyyy');
-}
-
-export function formatNearbyDay(ms: number, nowMs: number): string {
-  return NEARBY_DAYS[differenceInCalendarDays(ms, nowMs)] ?? formatDay(ms);
+export function formatNearbyDay(ms: number, nowMs: number, zone: string): string {
+  return NEARBY_DAYS[dayOf(ms, zone) - dayOf(nowMs, zone)] ?? formatDate(ms, 'day', zone);
 }
 
 export function formatDuration(ms: number): string {

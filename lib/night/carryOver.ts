@@ -1,28 +1,64 @@
-import { remainingPct, type Intake } from '@/lib/estimate';
-import { floorToMinute, toMs } from '@/lib/format/instants';
-import type { Body, Drink, Night, NightLog } from '@/types/records';
-import { startMsOf } from './clock';
-import { CARRY_OVER_MS } from './limits';
+import { CARRY_OVER_MS, LONGEST_NIGHT_MS } from '@/constants/limits';
+import { levelAt, stillCounting, type Intake, type Level } from '@/lib/estimate';
+import { exceeds } from '@/lib/math/exceeds';
+import { toMs } from '@/lib/time/instants';
+import type { Body, Drink, NightLog } from '@/types/records';
 
-function intakeOf(drinks: readonly Drink[]): Intake[] {
-  return drinks.map((drink) => ({ atMs: toMs(drink.consumedAt), grams: drink.gramsAlcohol }));
+/** Nights whose starts are further apart than this cannot carry into one another. */
+export const CARRY_REACH_MS = CARRY_OVER_MS + LONGEST_NIGHT_MS;
+
+// A night's drinks count toward two weeks of others, and reading their times is most of the cost.
+const knownIntake = new WeakMap<Drink[], Intake[]>();
+
+function storedIntake(drinks: Drink[]): Intake[] {
+  const intake =
+    knownIntake.get(drinks) ??
+    drinks.map((drink) => ({ atMs: toMs(drink.consumedAt), grams: drink.gramsAlcohol })).reverse();
+  knownIntake.set(drinks, intake);
+  return intake;
 }
 
-export function logsBefore(logs: readonly NightLog[], night: Night): NightLog[] {
-  return logs.filter((log) => log.night.startAt < night.startAt);
+/** A drink stamped later than now counts as now. */
+export function intakeOf({ drinks }: NightLog, nowMs = Infinity): Intake[] {
+  const intake = storedIntake(drinks);
+  return (intake.at(-1)?.atMs ?? nowMs) <= nowMs
+    ? intake
+    : intake.map(({ atMs, grams }) => ({ atMs: Math.min(atMs, nowMs), grams }));
 }
 
-function carriedIntake(earlier: readonly NightLog[], startMs: number): Intake[] {
-  const fromMs = floorToMinute(startMs) - CARRY_OVER_MS;
-  return intakeOf(earlier.flatMap(({ drinks }) => drinks)).filter(({ atMs }) => atMs >= fromMs);
+/** The drinks of `earlier` nights that count toward one that starts at `startMs`. */
+export function carriedIntake(
+  earlier: readonly NightLog[],
+  body: Body,
+  startMs: number,
+  nowMs = Infinity,
+): Intake[] {
+  const intake = earlier.flatMap((log) => intakeOf(log, nowMs));
+  const inReach = intake.filter(({ atMs }) => atMs >= startMs - CARRY_OVER_MS);
+  return stillCounting(inReach, body, startMs);
 }
 
-/** Everything that counts toward a night: its own drinks, and those that earlier nights carry in. */
-export function nightIntake(logs: readonly NightLog[], { night, drinks }: NightLog): Intake[] {
-  return [...carriedIntake(logsBefore(logs, night), startMsOf(night)), ...intakeOf(drinks)];
+/** The estimate from these drinks at `atMs`, or null if nothing is left or on its way. */
+export function leftOf(drinks: readonly Intake[], body: Body, atMs: number): Level | null {
+  const level = levelAt(drinks, body, atMs);
+  return exceeds(level.bacPct, 0) || level.comingPeak ? level : null;
 }
 
-/** What `earlier` nights leave for a night that starts at `startMs`. */
-export function carriedOverPct(earlier: readonly NightLog[], body: Body, startMs: number): number {
-  return remainingPct(carriedIntake(earlier, startMs), body, startMs);
+/** What these nights leave now. */
+export function leftOver(logs: readonly NightLog[], body: Body, nowMs: number): Level | null {
+  return leftOf(carriedIntake(logs, body, nowMs, nowMs), body, nowMs);
+}
+
+/** Whether the estimate, now or ahead, would be lower without this night. */
+export function countsNow(
+  logs: readonly NightLog[],
+  nightId: string,
+  body: Body,
+  nowMs: number,
+): boolean {
+  const highest = (counted: readonly NightLog[]): number => {
+    const level = leftOver(counted, body, nowMs);
+    return (level?.comingPeak ?? level)?.bacPct ?? 0;
+  };
+  return exceeds(highest(logs), highest(logs.filter(({ night }) => night.id !== nightId)));
 }

@@ -1,40 +1,79 @@
-import { LONGEST_NIGHT_MS } from '@/constants/time';
-import { floorToMinute, toIso, toMs } from '@/lib/format/instants';
-import type { IsoTime, Night, NightLog } from '@/types/records';
+import { CLOCK_TOLERANCE_MS, LONGEST_NIGHT_MS, MAX_REPAIRABLE_NIGHTS } from '@/constants/limits';
+import { floorToMinute, stampAfter, toIso, toMs } from '@/lib/time/instants';
+import type { Drink, IsoTime, Night, NightLog } from '@/types/records';
 import { activeLog } from './logs';
+import { holding, lastEntryMs, startMsOf } from './span';
 
-/** The last moment that these nights are known to have reached: a start or a drink. */
-export function lastEntryMs(logs: readonly NightLog[]): number {
-  const entries = logs.map(({ night, drinks }) => drinks[0]?.consumedAt ?? night.startAt);
-  return Math.max(...entries.map(toMs));
+// The phone's clock is "now". The app cannot tell whether a stamp ahead of it came from a clock
+// that was fast then or is slow now, so that stamp counts as now, which errs toward more alcohol.
+
+/** The stamp for something logged as "now": never before what is already logged. */
+export function loggingTimeMs(logs: readonly NightLog[], nowMs: number): number {
+  return Math.max(floorToMinute(nowMs), lastEntryMs(logs));
 }
 
-/**
- * "Now", never earlier than what is already logged. A clock set back would otherwise turn a wait
- * into green, or begin a night before the one whose alcohol it should carry.
- */
-export function trustedNowMs(recent: readonly NightLog[], clockMs: number): number {
-  const active = activeLog(recent);
-  return Math.max(clockMs, lastEntryMs(recent), active ? toMs(active.night.updatedAt) : clockMs);
+export function checkClock(
+  logs: readonly NightLog[],
+  nowMs: number,
+): 'agrees' | 'repairable' | 'beyond_repair' {
+  if (lastEntryMs(logs) - floorToMinute(nowMs) <= CLOCK_TOLERANCE_MS) return 'agrees';
+  const ahead = logs.filter((log) => lastEntryMs([log]) > nowMs);
+  return ahead.length > MAX_REPAIRABLE_NIGHTS ? 'beyond_repair' : 'repairable';
 }
 
-/** Now, but strictly after `previous`, so that stored times also give the order of events. */
-export function stampAfter(previous: IsoTime | undefined, nowMs: number): IsoTime {
-  return toIso(previous ? Math.max(nowMs, toMs(previous) + 1) : nowMs);
+function movedBack({ night, drinks }: NightLog, byMs: number, nowMs: number): NightLog {
+  const startMoves = startMsOf(night) > nowMs;
+  // Drinks stamped by two different wrong clocks must still fit in one night.
+  const floorMs = startMoves ? -Infinity : floorToMinute(nowMs) - LONGEST_NIGHT_MS;
+  const moves = (time: IsoTime): boolean => startMoves || floorToMinute(toMs(time)) > nowMs;
+  const move = (time: IsoTime): IsoTime =>
+    moves(time) ? toIso(Math.max(floorMs, toMs(time) - byMs)) : time;
+  const updatedAt = toIso(nowMs);
+
+  const { plannedEndAt } = night;
+  // An end before the start was chosen after the clock had been put right.
+  const endMoves = startMoves && plannedEndAt !== null && plannedEndAt > night.startAt;
+  const moved: Night = {
+    ...night,
+    ...(night.status === 'ended' && { endedAt: move(night.endedAt) }),
+    startAt: move(night.startAt),
+    plannedEndAt: endMoves ? move(plannedEndAt) : plannedEndAt,
+    maxChanges: night.maxChanges.map((change) => ({ ...change, at: move(change.at) })),
+    maxRaisedAt: night.maxRaisedAt && move(night.maxRaisedAt),
+    confirmedAt: move(night.confirmedAt),
+    createdAt: move(night.createdAt),
+    updatedAt,
+  };
+  const moveDrink = (drink: Drink): Drink =>
+    moves(drink.consumedAt)
+      ? {
+          ...drink,
+          consumedAt: move(drink.consumedAt),
+          createdAt: move(drink.createdAt),
+          updatedAt,
+        }
+      : drink;
+  return holding(moved, drinks.map(moveDrink));
 }
 
-export function startMsOf(night: Night): number {
-  return floorToMinute(toMs(night.startAt));
+/** No two starts the same, and the active night's still the last. */
+function withStartsInOrder(logs: readonly NightLog[]): NightLog[] {
+  const active = activeLog(logs);
+  const latestMs = active ? startMsOf(active.night) : Infinity;
+  const startOf = ({ night }: NightLog): number => Math.min(toMs(night.startAt), latestMs);
+  let startAt: IsoTime | undefined;
+  return [...logs]
+    .sort((a, b) => startOf(a) - startOf(b) || logs.indexOf(a) - logs.indexOf(b))
+    .map((log) => {
+      startAt = stampAfter(startAt, startOf(log));
+      return startAt === log.night.startAt ? log : holding({ ...log.night, startAt }, log.drinks);
+    });
 }
 
-export function plannedEndMsOf(night: Night): number | null {
-  return night.plannedEndAt === null ? null : toMs(night.plannedEndAt);
-}
-
-export function latestEndMs(night: Night): number {
-  return startMsOf(night) + LONGEST_NIGHT_MS;
-}
-
-export function isStale(night: Night, nowMs: number): boolean {
-  return nowMs >= latestEndMs(night);
+/** Moves the drinks and starts that are ahead back, gaps kept, so that the latest is now. */
+export function repairedTimes(logs: readonly NightLog[], nowMs: number): NightLog[] {
+  const byMs = lastEntryMs(logs) - floorToMinute(nowMs);
+  return withStartsInOrder(
+    logs.map((log) => (lastEntryMs([log]) > nowMs ? movedBack(log, byMs, nowMs) : log)),
+  );
 }

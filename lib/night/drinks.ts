@@ -1,65 +1,74 @@
-import { floorToMinute, toIso, toMs } from '@/lib/format/instants';
-import { within, type Range } from '@/lib/format/units';
-import type { Drink, Night, NightLog, Serving } from '@/types/records';
-import { latestEndMs, stampAfter, startMsOf } from './clock';
-import { MOST_DRINKS_A_NIGHT } from './limits';
-import { newestFirst } from './logs';
+import { MAX_DRINKS_PER_NIGHT } from '@/constants/limits';
+import { stampAfter, toIso } from '@/lib/time/instants';
+import type { Drink, NightLog, Serving } from '@/types/records';
+import { gramsOf } from './alcohol';
+import { nameFits, tidyName } from './drinkNames';
+import { logsBefore } from './logs';
 import { checkRanges, refuseUnless } from './refusal';
-import { gramsOf, nameFits, tidyName } from './servings';
+import { holding } from './span';
 
-export interface DrinkEntry extends Serving {
-  /** Null means as late as the night allows: now, or a past night's end. */
-  atMs: number | null;
+export interface Portion extends Serving {
+  /** All of the serving, unless given. */
+  share?: number;
 }
 
-/** An add has no `before`, and a delete no `after`. Swapping the two undoes any change. */
-export interface DrinkChange {
-  before: Drink | null;
-  after: Drink | null;
+type Contents = Omit<Drink, 'id' | 'nightId' | 'createdAt' | 'updatedAt'>;
+
+export function gramsDrunk({ share = 1, ...serving }: Portion): number {
+  return gramsOf(serving) * share;
 }
 
-export function drinkTimeRange(night: Night, nowMs: number): Range {
-  const endMs = night.status === 'ended' ? toMs(night.endedAt) : latestEndMs(night);
-  return { min: startMsOf(night), max: floorToMinute(Math.min(nowMs, endMs)) };
+function contentsOf(portion: Portion, atMs: number): Contents {
+  const { name, volumeMl, abvPct, share = 1 } = portion;
+  checkRanges({ volumeMl, abvPct, share });
+  refuseUnless(nameFits(name), 'out_of_range');
+  const gramsAlcohol = gramsDrunk(portion);
+  return { name: tidyName(name), volumeMl, abvPct, share, gramsAlcohol, consumedAt: toIso(atMs) };
 }
 
 export function makeDrink(
-  night: Night,
-  entry: DrinkEntry,
-  identity: { id: string; createdAt?: string },
+  { night, drinks }: NightLog,
+  portion: Portion,
+  atMs: number,
+  id: string,
   nowMs: number,
 ): Drink {
-  const { volumeMl, abvPct } = entry;
-  const range = drinkTimeRange(night, nowMs);
-  const atMs = floorToMinute(entry.atMs ?? range.max);
-  checkRanges({ volumeMl, abvPct });
-  refuseUnless(nameFits(entry.name), 'out_of_range');
-  refuseUnless(within(atMs, range), 'time_out_of_range');
-
-  const updatedAt = stampAfter(night.updatedAt, nowMs);
+  // `createdAt` orders the drinks and changes of one minute, whatever the clock has done.
+  const stamps = [
+    ...drinks.map(({ createdAt }) => createdAt),
+    ...night.maxChanges.map(({ at }) => at),
+  ];
+  const createdAt = stampAfter(stamps.sort().at(-1), nowMs);
   return {
-    id: identity.id,
+    id,
     nightId: night.id,
-    name: tidyName(entry.name),
-    volumeMl,
-    abvPct,
-    gramsAlcohol: gramsOf(entry),
-    consumedAt: toIso(atMs),
-    createdAt: identity.createdAt ?? updatedAt,
-    updatedAt,
+    ...contentsOf(portion, atMs),
+    createdAt,
+    updatedAt: toIso(nowMs),
   };
 }
 
-export function applyChange(
-  log: NightLog,
-  { before, after }: DrinkChange,
+/** The very same drink if nothing about it differs. */
+export function changeDrink(drink: Drink, portion: Portion, atMs: number, nowMs: number): Drink {
+  const { gramsAlcohol, ...entered } = contentsOf(portion, atMs);
+  const fields = Object.keys(entered) as (keyof typeof entered)[];
+  return fields.every((field) => entered[field] === drink[field])
+    ? drink
+    : { ...drink, ...entered, gramsAlcohol, updatedAt: toIso(nowMs) };
+}
+
+export function withDrinks(
+  logs: readonly NightLog[],
+  { night }: NightLog,
+  drinks: Drink[],
   nowMs: number,
 ): NightLog {
-  const drinks = log.drinks.filter(({ id }) => id !== before?.id);
-  if (after) drinks.unshift(after);
-  refuseUnless(drinks.length <= MOST_DRINKS_A_NIGHT, 'night_full');
-  return {
-    night: { ...log.night, updatedAt: stampAfter(log.night.updatedAt, nowMs) },
-    drinks: drinks.sort(newestFirst),
-  };
+  refuseUnless(drinks.length <= MAX_DRINKS_PER_NIGHT, 'night_full');
+  const previousStartAt = logsBefore(logs, night).at(-1)?.night.startAt;
+  return holding({ ...night, updatedAt: toIso(nowMs) }, drinks, previousStartAt);
+}
+
+/** What Repeat logs: the whole serving of the latest drink. */
+export function servingToRepeat({ drinks: [last] }: NightLog): Serving | undefined {
+  return last && { name: last.name, volumeMl: last.volumeMl, abvPct: last.abvPct };
 }

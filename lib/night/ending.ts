@@ -1,47 +1,76 @@
-import { exceeds, peakSince } from '@/lib/estimate';
-import { toIso } from '@/lib/format/instants';
-import type { ActiveNight, Body, EndedNight, NightLog } from '@/types/records';
-import { nightIntake } from './carryOver';
-import { isStale, latestEndMs, stampAfter, startMsOf } from './clock';
+import { HOUR_MS } from '@/constants/time';
+import type { Level } from '@/lib/estimate';
+import { toIso } from '@/lib/time/instants';
+import type { ActiveNight, Body, EndedNight, Night, NightLog } from '@/types/records';
+import { leftOver } from './carryOver';
 import { isEnded } from './logs';
+import { holding, lastEntryMs, latestEndMs } from './span';
+import { NOT_YET_JUDGED } from './verdict';
 
-function peakOf(logs: readonly NightLog[], log: NightLog, body: Body): number {
-  return peakSince(nightIntake(logs, log), body, startMsOf(log.night));
+const MORNING_AFTER_MS = 18 * HOUR_MS;
+
+export function bodyOf({ weightKg, sex, eliminationRatePctPerH }: Body): Body {
+  return { weightKg, sex, eliminationRatePctPerH };
 }
 
-/** A stale night ends 24 hours after its start, however late that is noticed. */
-export function finishNight(
-  recent: readonly NightLog[],
-  log: NightLog<ActiveNight>,
-  { weightKg, sex, eliminationRatePctPerH }: Body,
-  nowMs: number,
-): NightLog<EndedNight> {
-  const body = { weightKg, sex, eliminationRatePctPerH };
-  const night: EndedNight = {
-    ...log.night,
-    ...body,
+export function sameBody(a: Body, b: Body): boolean {
+  return (
+    a.weightKg === b.weightKg &&
+    a.sex === b.sex &&
+    a.eliminationRatePctPerH === b.eliminationRatePctPerH
+  );
+}
+
+export function isStale(night: Night, nowMs: number): boolean {
+  return nowMs >= latestEndMs(night);
+}
+
+/** A stale night ends at its longest, however late that is noticed. */
+export function finishNight({ night, drinks }: NightLog, body: Body, nowMs: number): NightLog {
+  const ended: EndedNight = {
+    ...night,
+    ...bodyOf(body),
+    ...NOT_YET_JUDGED,
     status: 'ended',
-    endedAt: toIso(Math.min(nowMs, latestEndMs(log.night))),
-    peakBacPct: peakOf(recent, log, body),
-    autoEndNotice: isStale(log.night, nowMs) ? 'pending' : null,
-    updatedAt: stampAfter(log.night.updatedAt, nowMs),
+    endedAt: toIso(nowMs),
+    autoEndNotice: isStale(night, nowMs) ? 'pending' : null,
+    updatedAt: toIso(nowMs),
   };
-  return { night, drinks: log.drinks };
+  return holding(ended, drinks);
 }
 
-/** The ended nights from `startAt` onward whose stored peak no longer holds, corrected. */
-export function correctedPeaks(logs: readonly NightLog[], startAt: string): NightLog[] {
-  return logs
-    .filter(isEnded)
-    .filter(({ night }) => night.startAt >= startAt)
-    .flatMap((log) => {
-      const peakBacPct = peakOf(logs, log, log.night);
-      return peakBacPct === log.night.peakBacPct
-        ? []
-        : { night: { ...log.night, peakBacPct }, drinks: log.drinks };
-    });
+/** The night without all that ending adds. */
+export function asActive(night: Omit<EndedNight, 'status'>): ActiveNight {
+  const { weightKg, sex, eliminationRatePctPerH, endedAt, autoEndNotice, ...judged } = night;
+  const { peakBacPct, peakCarriedIn, minutesAboveMax, judgedMaxBacPct, ...planned } = judged;
+  return { ...planned, status: 'active' };
 }
 
-export function keptMaximum(night: EndedNight): boolean {
-  return !exceeds(night.peakBacPct, night.maxBacPct);
+export function resumableLog(
+  logs: readonly NightLog[],
+  nowMs: number,
+): NightLog<EndedNight> | undefined {
+  const last = logs.at(-1);
+  return isEnded(last) && !isStale(last.night, nowMs) ? last : undefined;
+}
+
+export interface MorningAfter {
+  night: EndedNight;
+  level: Level;
+  canResume: boolean;
+}
+
+/** The last night, for as long as Tonight still speaks of it. */
+export function morningAfter(
+  logs: readonly NightLog[],
+  body: Body,
+  nowMs: number,
+): MorningAfter | null {
+  const last = logs.at(-1);
+  if (!isEnded(last)) return null;
+  const left = leftOver(logs, body, nowMs);
+  const recently = nowMs < lastEntryMs([last]) + MORNING_AFTER_MS;
+  if (!left && !recently) return null;
+  const level = left ?? { bacPct: 0, comingPeak: null };
+  return { night: last.night, level, canResume: resumableLog(logs, nowMs) === last };
 }

@@ -1,28 +1,67 @@
+import { LONGEST_NIGHT_MS } from '@/constants/limits';
+import { MINUTE_MS } from '@/constants/time';
 import {
   estimateNight,
-  exceeds,
-  VERY_HIGH_PCT,
-  whatIf,
+  type EstimateInput,
   type Intake,
+  type Level,
   type NightEstimate,
 } from '@/lib/estimate';
-import { toMs } from '@/lib/format/instants';
-import { toThousandths } from '@/lib/format/numbers';
-import type { Body, Drink, NightLog, Preferences } from '@/types/records';
-import { carriedOverPct, logsBefore, nightIntake } from './carryOver';
-import { lastEntryMs, plannedEndMsOf, startMsOf } from './clock';
+import { floorToMinute, toIso, toMs } from '@/lib/time/instants';
+import type { NightLog, Preferences } from '@/types/records';
+import { carriedIntake, intakeOf, leftOf } from './carryOver';
+import { bodyOf } from './ending';
+import { logsBefore } from './logs';
+import { lastEntryMs, plannedEndMsOf, startMsOf } from './span';
 
 /** A night with everything derived from it. Never stored. */
 export interface Forecast extends NightLog {
+  input: NightInput;
   estimate: NightEstimate;
-  body: Body;
-  intake: Intake[];
-  carriedPct: number;
 }
 
-function bodyFor({ night }: NightLog, profile: Body): Body {
-  const { weightKg, sex, eliminationRatePctPerH } = night.status === 'ended' ? night : profile;
-  return { weightKg, sex, eliminationRatePctPerH };
+interface NightInput extends EstimateInput {
+  /** Those of the drinks that earlier nights hold. */
+  carried: Intake[];
+}
+
+/** The same drinks must give the same time, so neither a plan edit nor an Undo moves the steps. */
+function lastDrinkChangeMs({ drinks }: NightLog, nowMs: number): number | undefined {
+  const nextMinute = toIso(floorToMinute(nowMs) + MINUTE_MS);
+  const latest = drinks.reduce(
+    (found, { updatedAt }) => (updatedAt > found && updatedAt < nextMinute ? updatedAt : found),
+    '',
+  );
+  return latest ? toMs(latest) : undefined;
+}
+
+/** What the engine is told about `log`, one of `logs` or a night about to follow them. */
+export function engineInput(
+  logs: readonly NightLog[],
+  log: NightLog,
+  profile: Preferences,
+  clockMs: number,
+): NightInput {
+  const { night } = log;
+  const ended = night.status === 'ended';
+  const body = bodyOf(ended ? night : profile);
+  // A past night is seen from its last drink, so its chart does not depend on today's clock.
+  const nowMs = ended ? lastEntryMs([log]) : clockMs;
+  const latestMs = ended ? Infinity : nowMs;
+  const startMs = Math.min(startMsOf(night), nowMs);
+  const endMs = plannedEndMsOf(night);
+  const carried = carriedIntake(logsBefore(logs, night), body, startMs, latestMs);
+  return {
+    ...body,
+    carried,
+    drinks: [...carried, ...intakeOf(log, latestMs)],
+    standardDrinkGrams: profile.standardDrinkGrams,
+    maxBacPct: night.maxBacPct,
+    startMs,
+    plannedEndMs: endMs === null ? null : Math.min(endMs, startMs + LONGEST_NIGHT_MS),
+    stepsFromMs: lastDrinkChangeMs(log, nowMs) ?? startMs,
+    nowMs,
+  };
 }
 
 export function forecastNight(
@@ -31,49 +70,11 @@ export function forecastNight(
   profile: Preferences,
   nowMs: number,
 ): Forecast {
-  const { night } = log;
-  const body = bodyFor(log, profile);
-  const intake = nightIntake(logs, log);
-  const startMs = startMsOf(night);
-  // A past night is seen from its last drink, so its chart does not depend on today's clock.
-  const seenFrom =
-    night.status === 'active'
-      ? { stepsFromMs: toMs(night.updatedAt), nowMs }
-      : { stepsFromMs: startMs, nowMs: lastEntryMs([log]) };
-  const estimate = estimateNight({
-    ...body,
-    ...seenFrom,
-    drinks: intake,
-    standardDrinkGrams: profile.standardDrinkGrams,
-    maxBacPct: night.maxBacPct,
-    startMs,
-    plannedEndMs: plannedEndMsOf(night),
-  });
-  const carriedPct = carriedOverPct(logsBefore(logs, night), body, startMs);
-  return { ...log, estimate, body, intake, carriedPct };
+  const input = engineInput(logs, log, profile, nowMs);
+  return { ...log, input, estimate: estimateNight(input) };
 }
 
-/** The time that the user is waiting for, if there is a wait. */
-export function awaitedFitMs({ guidance: { state, nextFitAt } }: NightEstimate): number | null {
-  return state === 'fits' || nextFitAt === null ? null : toMs(nextFitAt);
-}
-
-/** Whether the estimate is, or is going to be, high enough to need the emergency line. */
-export function isVeryHigh({ comingPeak, guidance }: NightEstimate): boolean {
-  return !exceeds(VERY_HIGH_PCT, comingPeak?.bacPct ?? guidance.currentBacPct);
-}
-
-/** Gives the peak that a drink would lead to, in place of `replaced` if that is being edited. */
-export function previewPeak(forecast: Forecast, replaced?: Drink): (added: Intake) => number {
-  const replacedIndex = forecast.intake.findIndex(
-    ({ atMs, grams }) => grams === replaced?.gramsAlcohol && atMs === toMs(replaced.consumedAt),
-  );
-  const others = forecast.intake.filter((_, index) => index !== replacedIndex);
-  return whatIf(others, forecast.body);
-}
-
-/** Rounds for display, but never down onto a limit that the value is above. */
-export function shownAgainst(bacPct: number, limitPct: number): number {
-  const floor = exceeds(bacPct, limitPct) ? toThousandths(limitPct) + 1 : 0;
-  return Math.max(toThousandths(bacPct), floor) / 1000;
+/** What earlier nights had left when this one began. */
+export function carriedIn({ input }: Forecast): Level | null {
+  return leftOf(input.carried, input, input.startMs);
 }

@@ -1,4 +1,4 @@
-import type { ActiveNight, Drink, EndedNight, NightLog } from '@/types/records';
+import type { ActiveNight, EndedNight, Night, NightLog } from '@/types/records';
 
 // A list of logs is always in order of start, oldest first. An active night is the last.
 
@@ -19,10 +19,10 @@ export function findLog(logs: readonly NightLog[], nightId: string): NightLog | 
   return logs.find(({ night }) => night.id === nightId);
 }
 
-export function withReplaced(logs: readonly NightLog[], changed: readonly NightLog[]): NightLog[] {
-  return logs.map((log) => findLog(changed, log.night.id) ?? log);
+export function logsBefore(logs: readonly NightLog[], night: Night): NightLog[] {
+  return logs.filter((log) => log.night.startAt < night.startAt);
 }
 
-export function newestFirst(a: Drink, b: Drink): number {
-  return a.consumedAt + a.createdAt > b.consumedAt + b.createdAt ? -1 : 1;
+export function logsAfter(logs: readonly NightLog[], night: Night): NightLog[] {
+  return logs.filter((log) => log.night.startAt > night.startAt);
 }

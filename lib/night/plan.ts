@@ -1,11 +1,16 @@
-import { LONGEST_NIGHT_MS } from '@/constants/time';
-import { clockTimeOf, floorToMinute, nextOccurrence, toIso, toMs } from '@/lib/format/instants';
-import { within, type Range } from '@/lib/format/units';
+import { BACKDATE_HOURS, LONGEST_NIGHT_MS } from '@/constants/limits';
+import { HOUR_MS } from '@/constants/time';
+import { within } from '@/lib/math/range';
+import { floorToMinute, stampAfter, toIso } from '@/lib/time/instants';
+import { clockTimeOf } from '@/lib/time/localTime';
+import { nextOccurrence } from '@/lib/time/occurrences';
+import type { Range } from '@/types/range';
 import type { ActiveNight, IsoTime, Night, NightLog } from '@/types/records';
-import { lastEntryMs, plannedEndMsOf, stampAfter, startMsOf } from './clock';
-import { EARLIEST_START_MS } from './limits';
+import { loggingTimeMs } from './clock';
 import { activeLog, isEnded } from './logs';
+import { changeMaximum, maximumToReuse, onlyMaximum } from './maximum';
 import { checkRanges, refuseUnless } from './refusal';
+import { firstDrinkMs, lastDrinkMs, lastEntryMs, plannedEndMsOf, startMsOf } from './span';
 
 export interface Plan {
   maxBacPct: number;
@@ -15,89 +20,143 @@ export interface Plan {
   plannedEndMs: number | null;
 }
 
-export type EndProblem = 'end_passed' | 'end_too_late';
+export type EndProblem = 'end_too_early' | 'end_too_late';
 
 export const DEFAULT_PLAN: Plan = { maxBacPct: 0.05, startMs: null, plannedEndMs: null };
 
-/** A past night's plan, for tonight. A maximum raised mid-night is not offered again. */
-export function planLike(night: Night, nowMs: number): Plan {
-  const endMs = plannedEndMsOf(night);
+/** An end time further off than this has just been missed, and is not meant for tomorrow. */
+const FURTHEST_REUSED_END_MS = 12 * HOUR_MS;
+
+/** A past night's plan, for tonight. */
+export function planLike(night: Night, nowMs: number, zone: string): Plan {
+  const lastEndMs = plannedEndMsOf(night);
+  const endMs =
+    lastEndMs === null ? Infinity : nextOccurrence(clockTimeOf(lastEndMs, zone), nowMs, zone);
   return {
-    maxBacPct: Math.min(night.maxBacPct, night.firstMaxBacPct),
+    maxBacPct: maximumToReuse(night),
     startMs: null,
-    plannedEndMs: endMs === null ? null : nextOccurrence(clockTimeOf(endMs), nowMs),
+    plannedEndMs: endMs - nowMs > FURTHEST_REUSED_END_MS ? null : endMs,
   };
 }
 
-export function planOf(night: ActiveNight): Plan {
+export function planOf(night: Night): Plan {
   const { maxBacPct } = night;
   return { maxBacPct, startMs: startMsOf(night), plannedEndMs: plannedEndMsOf(night) };
 }
 
-/** When a new night, or the active one, may start. */
-export function startRange(recent: readonly NightLog[], nowMs: number): Range {
-  const active = activeLog(recent);
-  const allowedMs = Math.max(nowMs - EARLIEST_START_MS, lastEntryMs(recent.filter(isEnded)));
-  const firstDrink = active?.drinks.at(-1);
+/** How far back tonight can reach, after the `earlier` nights. */
+export function earliestTonightMs(
+  earlier: readonly NightLog[],
+  tonight: NightLog | undefined,
+  nowMs: number,
+): number {
+  const backdatedMs = Math.max(
+    floorToMinute(nowMs) - BACKDATE_HOURS * HOUR_MS,
+    ((tonight && lastDrinkMs(tonight)) ?? -Infinity) - LONGEST_NIGHT_MS,
+  );
+  const startMs = tonight ? startMsOf(tonight.night) : Infinity;
+  return Math.max(lastEntryMs(earlier), Math.min(startMs, backdatedMs));
+}
+
+/** When a new night, or the active one, may start. The active one's start may always stay. */
+export function startRange(logs: readonly NightLog[], nowMs: number): Range {
+  const active = activeLog(logs);
+  const min = earliestTonightMs(logs.filter(isEnded), active, nowMs);
+  const max = floorToMinute(nowMs);
+  if (!active) return { min, max };
+  const startMs = startMsOf(active.night);
   return {
-    min: floorToMinute(active ? Math.min(allowedMs, startMsOf(active.night)) : allowedMs),
-    max: floorToMinute(firstDrink ? toMs(firstDrink.consumedAt) : nowMs),
+    min: Math.min(startMs, min),
+    max: Math.max(startMs, Math.min(max, firstDrinkMs(active) ?? max)),
   };
 }
 
 /** An end that has passed may stay as it is, so that the rest of the plan can still be edited. */
-export function endProblem(plan: Plan, nowMs: number, current?: ActiveNight): EndProblem | null {
+export function endProblem(plan: Plan, nowMs: number, current?: Night): EndProblem | null {
   if (plan.plannedEndMs === null) return null;
   const endMs = floorToMinute(plan.plannedEndMs);
   const startMs = floorToMinute(plan.startMs ?? nowMs);
   const unchanged = current !== undefined && endMs === plannedEndMsOf(current);
-  if (!(endMs > (unchanged ? startMs : nowMs))) return 'end_passed';
+  if (!(endMs > (unchanged ? Math.min(startMs, nowMs) : nowMs))) return 'end_too_early';
   return endMs > startMs + LONGEST_NIGHT_MS ? 'end_too_late' : null;
 }
 
-function plannedFields(
-  recent: readonly NightLog[],
+/** Two nights may begin in the same minute, and the second must still carry the first. */
+function startAfter(earlier: readonly NightLog[], startMs: number | null, nowMs: number): IsoTime {
+  const minuteMs = floorToMinute(startMs ?? loggingTimeMs(earlier, nowMs));
+  return stampAfter(earlier.at(-1)?.night.startAt, minuteMs);
+}
+
+function checkedTimes(
+  logs: readonly NightLog[],
   plan: Plan,
   nowMs: number,
-): { maxBacPct: number; startAt: IsoTime; plannedEndAt: IsoTime | null } {
-  const startMs = floorToMinute(plan.startMs ?? nowMs);
-  checkRanges({ maxBacPct: plan.maxBacPct });
-  refuseUnless(within(startMs, startRange(recent, nowMs)), 'time_out_of_range');
-  refuseUnless(!endProblem(plan, nowMs, activeLog(recent)?.night), 'time_out_of_range');
+): Pick<Night, 'startAt' | 'plannedEndAt'> {
+  const { maxBacPct, startMs, plannedEndMs } = plan;
+  const mayStart = startMs === null || within(floorToMinute(startMs), startRange(logs, nowMs));
+  checkRanges({ maxBacPct });
+  refuseUnless(mayStart && !endProblem(plan, nowMs, activeLog(logs)?.night), 'time_out_of_range');
   return {
-    maxBacPct: plan.maxBacPct,
-    // Two nights may begin in the same minute, and the second must still carry the first.
-    startAt: stampAfter(recent.findLast(isEnded)?.night.startAt, startMs),
-    plannedEndAt: plan.plannedEndMs === null ? null : toIso(floorToMinute(plan.plannedEndMs)),
+    startAt: startAfter(logs.filter(isEnded), startMs, nowMs),
+    plannedEndAt: plannedEndMs === null ? null : toIso(floorToMinute(plannedEndMs)),
   };
+}
+
+export function emptyNight(
+  { maxBacPct, ...fields }: Pick<Night, 'id' | 'maxBacPct' | 'startAt' | 'plannedEndAt'>,
+  nowMs: number,
+): NightLog<ActiveNight> {
+  const now = toIso(nowMs);
+  const night: ActiveNight = {
+    ...fields,
+    ...onlyMaximum(maxBacPct),
+    status: 'active',
+    drinkCount: 0,
+    totalGrams: 0,
+    confirmedAt: now,
+    createdAt: now,
+    updatedAt: now,
+  };
+  return { night, drinks: [] };
 }
 
 export function beginNight(
-  recent: readonly NightLog[],
+  logs: readonly NightLog[],
   plan: Plan,
   id: string,
   nowMs: number,
-): ActiveNight {
-  refuseUnless(!activeLog(recent), 'night_already_active');
-  return {
-    id,
-    status: 'active',
-    ...plannedFields(recent, plan, nowMs),
-    firstMaxBacPct: plan.maxBacPct,
-    maxRaisedAt: null,
-    createdAt: toIso(nowMs),
-    updatedAt: toIso(nowMs),
-  };
+): NightLog {
+  refuseUnless(!activeLog(logs), 'night_already_active');
+  return emptyNight({ id, maxBacPct: plan.maxBacPct, ...checkedTimes(logs, plan, nowMs) }, nowMs);
 }
 
-export function replan(recent: readonly NightLog[], plan: Plan, nowMs: number): NightLog {
-  const active = activeLog(recent);
+/** The night that a drink starts, with no plan made, when `previous` is over. */
+export function nightAfter(
+  logs: readonly NightLog[],
+  previous: Night,
+  id: string,
+  nowMs: number,
+): NightLog {
+  const startAt = startAfter(logs, null, nowMs);
+  return emptyNight(
+    { id, maxBacPct: maximumToReuse(previous), startAt, plannedEndAt: null },
+    nowMs,
+  );
+}
+
+/** The active night with this plan, or the very same log if the plan is as it was. */
+export function replan(logs: readonly NightLog[], plan: Plan, nowMs: number): NightLog {
+  const active = activeLog(logs);
   refuseUnless(active, 'no_longer_there');
-  const { night, drinks } = active;
-  const updatedAt = stampAfter(night.updatedAt, nowMs);
-  const maxRaisedAt = plan.maxBacPct > night.maxBacPct ? updatedAt : night.maxRaisedAt;
-  return {
-    night: { ...night, ...plannedFields(recent, plan, nowMs), maxRaisedAt, updatedAt },
-    drinks,
+  const was = planOf(active.night);
+  if ((Object.keys(was) as (keyof Plan)[]).every((key) => plan[key] === was[key])) return active;
+
+  const night = {
+    ...active.night,
+    ...checkedTimes(logs, { ...plan, startMs: plan.startMs ?? nowMs }, nowMs),
+    ...changeMaximum(active, plan.maxBacPct, nowMs),
+    confirmedAt: toIso(nowMs),
+    updatedAt: toIso(nowMs),
   };
+  return { night, drinks: active.drinks };
 }

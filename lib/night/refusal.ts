@@ -1,10 +1,14 @@
-import { within } from '@/lib/format/units';
-import type { RefusalCode } from '@/types/outcome';
-import { RANGES } from './limits';
+import { RANGES } from '@/constants/limits';
+import { within } from '@/lib/math/range';
+import type { Night } from '@/types/records';
+import type { RefusalCode } from '@/types/results';
 
 /** A change that the rules do not allow. Nothing has been written when it is thrown. */
 export class Refusal extends Error {
-  constructor(readonly code: RefusalCode) {
+  constructor(
+    readonly code: RefusalCode,
+    readonly inTheWay?: Night,
+  ) {
     super(code);
   }
 }

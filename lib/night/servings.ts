@@ -1,63 +1,52 @@
-import { SERVING_NAMES } from '@/constants/wording/drinks';
+import { REGIONS, type DrinkKind } from '@/constants/regions';
+import { KINDS, SERVING_NAMES, SIZES } from '@/constants/wording/servings';
 import { UNITS } from '@/lib/format/units';
-import type { Drink, Serving } from '@/types/records';
-import { MOST_NAME_CHARACTERS, UNUSUAL_STANDARD_DRINKS } from './limits';
+import type { RegionId, Serving } from '@/types/records';
+import { gramsOf } from './alcohol';
 
-const ETHANOL_GRAMS_PER_ML = 0.789;
-const COCKTAIL = { volumeMl: 150, standardDrinks: 1.5 };
-
-/** volume × ABV / 100 × 0.789 */
-export function gramsOf({ volumeMl, abvPct }: Omit<Serving, 'name'>): number {
-  return ((volumeMl * abvPct) / 100) * ETHANOL_GRAMS_PER_ML;
-}
-
-export function totalGrams(drinks: readonly Drink[]): number {
-  return drinks.reduce((sum, drink) => sum + drink.gramsAlcohol, 0);
-}
-
-export function standardDrinksIn(grams: number, standardDrinkGrams: number): number {
-  return grams / standardDrinkGrams;
-}
-
-export function isUnusuallyLarge(grams: number, standardDrinkGrams: number): boolean {
-  return standardDrinksIn(grams, standardDrinkGrams) > UNUSUAL_STANDARD_DRINKS;
-}
-
-/** Pasted line breaks and control characters become spaces. An empty name becomes "Drink". */
-export function tidyName(name: string): string {
-  return name.replace(/[\s\0-\x1f\x7f]+/g, ' ').trim() || SERVING_NAMES.unnamed;
-}
-
-export function nameFits(name: string): boolean {
-  return [...tidyName(name)].length <= MOST_NAME_CHARACTERS;
-}
-
+/** A serving that one tap logs. */
 export interface Tile {
   id: string;
+  label: string;
   serving: Serving;
+  /** The same alcohol as a neat spirit, where the volume and strength are only notional. */
+  asSpirit?: Serving;
 }
 
-function tile(
-  id: string,
-  name: keyof typeof SERVING_NAMES,
-  volumeMl: number,
-  abvPct: number,
-): Tile {
-  return { id, serving: { name: SERVING_NAMES[name], volumeMl, abvPct } };
+export const DRINK_KINDS = Object.keys(KINDS) as DrinkKind[];
+
+const COCKTAIL = { volumeMl: 150, standardDrinks: 1.5 };
+
+function tile(id: string, key: keyof typeof SERVING_NAMES, volumeMl: number, abvPct: number): Tile {
+  const name = SERVING_NAMES[key];
+  return { id: `tile-${id}`, label: name, serving: { name, volumeMl, abvPct } };
 }
 
 export function mainTiles(standardDrinkGrams: number): Tile[] {
-  const gramsPerPct = gramsOf({ volumeMl: COCKTAIL.volumeMl, abvPct: 1 });
-  const cocktailAbvPct = (COCKTAIL.standardDrinks * standardDrinkGrams) / gramsPerPct;
+  const grams = COCKTAIL.standardDrinks * standardDrinkGrams;
+  const abvPct = grams / gramsOf({ volumeMl: COCKTAIL.volumeMl, abvPct: 1 });
+  const shot = tile('shot', 'shot', 40, 40);
+  const asSpirit = { ...shot.serving, volumeMl: grams / gramsOf({ ...shot.serving, volumeMl: 1 }) };
   return [
     tile('beer', 'beer', 330, 5),
     tile('wine', 'wine', 150, 12),
-    tile('shot', 'shot', 40, 40),
-    tile('cocktail', 'cocktail', COCKTAIL.volumeMl, cocktailAbvPct),
+    shot,
+    { ...tile('cocktail', 'cocktail', COCKTAIL.volumeMl, abvPct), asSpirit },
   ];
 }
 
-export const OTHER_SIZES: Tile[] = [
+/** A region's sizes of one kind, at its usual strength unless another is given. */
+export function regionalTiles(region: RegionId, kind: DrinkKind, chosenAbvPct?: number): Tile[] {
+  const [usualAbvPct, ...sizes] = REGIONS[region][kind] ?? REGIONS[region].beer;
+  const abvPct = chosenAbvPct ?? usualAbvPct;
+  return sizes.map(([volumeMl, size]) => ({
+    id: `serving-${kind}-${Math.round(volumeMl)}`,
+    label: SIZES[size].label,
+    serving: { name: SIZES[size].of(KINDS[kind].noun), volumeMl, abvPct },
+  }));
+}
+
+const EVERYWHERE: Tile[] = [
   tile('beer-500', 'largeBeer', 500, 5),
   tile('pint', 'pint', 568, 5),
   tile('beer-12oz', 'beer12oz', 12 * UNITS.floz.metric, 5),
@@ -65,3 +54,10 @@ export const OTHER_SIZES: Tile[] = [
   tile('large-wine', 'largeWine', 250, 12),
   tile('double', 'double', 80, 40),
 ];
+
+/** The sizes offered in every region, less those that this one already has. */
+export function furtherTiles(region: RegionId): Tile[] {
+  const local = DRINK_KINDS.flatMap((kind) => regionalTiles(region, kind));
+  const sizeOf = ({ serving }: Tile): string => `${Math.round(serving.volumeMl)} ${serving.abvPct}`;
+  return EVERYWHERE.filter((further) => !local.some((own) => sizeOf(own) === sizeOf(further)));
+}

@@ -1,19 +1,20 @@
+import { activeLog } from '@/lib/night/logs';
 import type { Drink, DrinkPreset, EndedNight, Night, Profile } from '@/types/records';
-import type { NightRange, RecordIds, Records, Storage } from './types';
+import { StorageError, type NightRange, type RecordIds, type Records, type Storage } from './types';
 
 export interface MemoryStorage extends Storage {
   /** While true, every write rejects and changes nothing. */
   failWrites: boolean;
 }
 
-interface Tables {
+interface Contents {
   profile: Profile | null;
   nights: Night[];
   drinks: Drink[];
   presets: DrinkPreset[];
 }
 
-const EMPTY: Tables = { profile: null, nights: [], drinks: [], presets: [] };
+const EMPTY: Contents = { profile: null, nights: [], drinks: [], presets: [] };
 
 function merged<Row extends { id: string }>(
   rows: Row[],
@@ -33,56 +34,63 @@ function inRange<N extends Night>(nights: N[], { from = '', before, newest }: Ni
   return descending(matches, ({ startAt }) => startAt).slice(0, newest);
 }
 
-function written(tables: Tables, ids: RecordIds, records: Records): Tables {
-  const nights = merged(tables.nights, ids.nights, records.nights);
-  const survivors = tables.drinks.filter(({ nightId }) => !ids.nights?.includes(nightId));
-  if (nights.filter(({ status }) => status === 'active').length > 1) {
-    throw new Error('Only one night may be active');
-  }
-  if (records.drinks?.some(({ nightId }) => !nights.some(({ id }) => id === nightId))) {
-    throw new Error('A drink needs its night');
-  }
+function written(contents: Contents, ids: RecordIds, records: Records): Contents {
+  const nights = merged(contents.nights, ids.nights, records.nights);
+  const survivors = contents.drinks.filter(({ nightId }) => !ids.nights?.includes(nightId));
+  const twoActive = nights.filter(({ status }) => status === 'active').length > 1;
+  const orphaned = records.drinks?.some(({ nightId }) => !nights.some(({ id }) => id === nightId));
+  if (twoActive || orphaned) throw new StorageError();
   return {
-    profile: records.profile ?? tables.profile,
+    profile: records.profile ?? contents.profile,
     nights,
     drinks: merged(survivors, ids.drinks, records.drinks),
-    presets: merged(tables.presets, ids.presets, records.presets),
+    presets: merged(contents.presets, ids.presets, records.presets),
   };
 }
 
 /** The storage contract without a database, for tests. */
 export function createMemoryStorage(): MemoryStorage {
-  let tables = EMPTY;
-  const ended = (): EndedNight[] => tables.nights.filter((night) => night.status === 'ended');
+  let contents = EMPTY;
+  const ended = (): EndedNight[] => contents.nights.filter((night) => night.status === 'ended');
   const drinksOf = (night: Night): Drink[] =>
     descending(
-      tables.drinks.filter(({ nightId }) => nightId === night.id),
+      contents.drinks.filter(({ nightId }) => nightId === night.id),
       (drink) => drink.consumedAt + drink.createdAt,
     );
-  const commit = (next: Tables): void => {
-    if (storage.failWrites) throw new Error('Writes are set to fail');
-    tables = next;
+  const commit = (next: Contents): void => {
+    if (storage.failWrites) throw new StorageError();
+    contents = next;
   };
 
   const storage: MemoryStorage = {
     failWrites: false,
     load: async () => ({
-      profile: tables.profile,
-      presets: descending(tables.presets, ({ lastUsedAt }) => lastUsedAt),
-      notices: inRange(ended(), {})
-        .filter(({ autoEndNotice }) => autoEndNotice === 'pending')
-        .reverse(),
+      profile: contents.profile,
+      presets: descending(contents.presets, ({ lastUsedAt }) => lastUsedAt),
+      active: activeLog(await storage.loadLogs({ newest: 1 })) ?? null,
     }),
+    loadNight: async (id) => contents.nights.find((night) => night.id === id),
     loadLogs: async (range) =>
-      inRange(tables.nights, range)
+      inRange(contents.nights, range)
         .reverse()
         .map((night) => ({ night, drinks: drinksOf(night) })),
-    loadSummaries: async (range) =>
-      inRange(ended(), range).map((night) => ({ night, drinkCount: drinksOf(night).length })),
-    save: async (records) => commit(written(tables, {}, records)),
-    remove: async (ids, alsoSave = {}) => commit(written(tables, ids, alsoSave)),
+    loadEndedNights: async (range) => inRange(ended(), range),
+    loadNotices: async () =>
+      inRange(ended(), {})
+        .filter(({ autoEndNotice }) => autoEndNotice === 'pending')
+        .reverse(),
+    save: async (records) => commit(written(contents, {}, records)),
+    remove: async (ids) => commit(written(contents, ids, {})),
     wipe: async () => commit(EMPTY),
-    discard: async () => commit(EMPTY),
+    async transaction(work) {
+      const before = contents;
+      try {
+        await work(storage);
+      } catch (error) {
+        contents = before;
+        throw error;
+      }
+    },
   };
   return storage;
 }

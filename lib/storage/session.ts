@@ -1,31 +1,33 @@
-import { MIGRATIONS } from './migrations';
+import { migrate } from './migrations';
 import { createQueue } from './queue';
-import { OpenError, type Connection, type DatabaseFile } from './types';
-
-type Work<Result> = (db: Connection) => Promise<Result>;
+import { StorageError, type Connection, type DatabaseFile } from './types';
 
 /**
  * One connection behind one queue. expo-sqlite's own transaction helpers let other statements in,
  * which can store half of a write.
  */
 export interface Session {
-  use<Result>(work: Work<Result>): Promise<Result>;
+  use<Result>(work: (db: Connection) => Promise<Result>): Promise<Result>;
   deleteFile(): Promise<void>;
 }
 
 // The default rollback journal stays: with WAL, deleted text remains readable on disk.
-const PRAGMAS = 'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA synchronous = EXTRA;';
+// On iOS a commit reaches the disk only with `fullfsync`.
+const PRAGMAS = 'PRAGMA secure_delete = ON; PRAGMA synchronous = EXTRA; PRAGMA fullfsync = ON';
 
-async function prepare(db: Connection): Promise<void> {
-  await db.execAsync(PRAGMAS);
-  const [{ user_version: version }] = await db.getAllAsync<{ user_version: number }>(
-    'PRAGMA user_version',
-    [],
-  );
-  if (version > MIGRATIONS.length) throw new OpenError('newer_version');
-  for (let from = version; from < MIGRATIONS.length; from++) {
-    await db.execAsync(`BEGIN; ${MIGRATIONS[from]} PRAGMA user_version = ${from + 1}; COMMIT;`);
-  }
+function asStorageError(error: unknown): never {
+  throw error instanceof StorageError ? error : new StorageError('unreadable', error);
+}
+
+/** Marks what SQLite itself throws, so that a bug in the code around it is not mistaken for that. */
+function withStorageErrors(db: Connection): Connection {
+  return {
+    execAsync: (sql) => db.execAsync(sql).catch(asStorageError),
+    runAsync: (sql, params) => db.runAsync(sql, params).catch(asStorageError),
+    getAllAsync: <Row>(...query: Parameters<Connection['getAllAsync']>) =>
+      db.getAllAsync<Row>(...query).catch(asStorageError),
+    closeAsync: () => db.closeAsync().catch(asStorageError),
+  };
 }
 
 export function createSession(file: DatabaseFile): Session {
@@ -43,8 +45,10 @@ export function createSession(file: DatabaseFile): Session {
       enqueue(async () => {
         try {
           if (!connection) {
-            connection = await file.open();
-            await prepare(connection);
+            connection = withStorageErrors(await file.open().catch(asStorageError));
+            await connection.execAsync(PRAGMAS);
+            await migrate(connection);
+            await connection.execAsync('PRAGMA foreign_keys = ON');
           }
           return await work(connection);
         } catch (error) {
@@ -56,7 +60,7 @@ export function createSession(file: DatabaseFile): Session {
     deleteFile: () =>
       enqueue(async () => {
         await close();
-        await file.delete();
+        await file.delete().catch(asStorageError);
       }),
   };
 }

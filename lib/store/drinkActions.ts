@@ -1,133 +1,131 @@
-import { toIso } from '@/lib/format/instants';
-import { stampAfter } from '@/lib/night/clock';
-import { applyChange, makeDrink, type DrinkChange, type DrinkEntry } from '@/lib/night/drinks';
-import { correctedPeaks } from '@/lib/night/ending';
-import { findLog, isActive, withReplaced } from '@/lib/night/logs';
-import { findPreset, withNewest } from '@/lib/night/presets';
+import { within } from '@/lib/math/range';
+import {
+  changeDrink,
+  makeDrink,
+  servingToRepeat,
+  withDrinks,
+  type Portion,
+} from '@/lib/night/drinks';
+import { finishNight } from '@/lib/night/ending';
+import { isActive } from '@/lib/night/logs';
+import { NOW, occasionOfEdit, placeDrink, type Occasion, type When } from '@/lib/night/placement';
+import { findPreset, sameServing, withNewest } from '@/lib/night/presets';
 import { refuseUnless } from '@/lib/night/refusal';
-import type { Drink, DrinkPreset, Night, NightLog, Profile, VolumeUnit } from '@/types/records';
-import { loadAround } from './nearbyNights';
-import { reflect } from './reflect';
-import type { Update, Workspace } from './workspace';
+import { toMs } from '@/lib/time/instants';
+import type { Drink, DrinkPreset, NightLog, Profile, VolumeUnit } from '@/types/records';
+import { changeOfNight, type ActionContext, type Change } from './action';
+import { locate } from './nearbyNights';
+import { profileWith } from './profileActions';
 
-/** A night as it is stored now, among the nights that a change to it can affect. */
-interface Located {
-  log: NightLog;
-  logs: NightLog[];
+export interface DrinkEntry extends Portion {
+  when: When;
+  /** Makes it a recent drink. */
+  remember?: boolean;
+  /** The unit that the form was left in. */
+  typedIn?: VolumeUnit;
 }
 
-async function locate({ state, storage }: Workspace, night: Night): Promise<Located> {
-  const known = findLog(state.recent, night.id);
-  const around = known?.night ?? night;
-  // The active night carries into no other, so logging a drink needs no read.
-  const logs = isActive(known) ? state.recent : await loadAround(storage, around);
-  const log = findLog(logs, night.id);
-  refuseUnless(log, 'no_longer_there');
-  return { log, logs };
-}
-
-function storedDrink({ log }: Located, drinkId: string): Drink {
-  const drink = log.drinks.find(({ id }) => id === drinkId);
+function storedDrink({ drinks }: NightLog, drinkId: string): Drink {
+  const drink = drinks.find(({ id }) => id === drinkId);
   refuseUnless(drink, 'no_longer_there');
   return drink;
 }
 
-/** What else one change to a drink stores with it. */
-interface SideEffects {
-  presets?: DrinkPreset[];
-  profile?: Profile;
+function profileAfter(context: ActionContext, { typedIn }: DrinkEntry): Profile {
+  return profileWith(context, typedIn ? { volumeUnit: typedIn } : {});
 }
 
-async function commit(
-  { state, storage, nowMs }: Workspace,
-  { log, logs }: Located,
-  change: DrinkChange,
-  { presets = state.presets, profile }: SideEffects = {},
-): Update {
-  const edited = applyChange(log, change, nowMs);
-  const corrected = correctedPeaks(withReplaced(logs, [edited]), log.night.startAt);
-  const changed = findLog(corrected, log.night.id) ? corrected : [edited, ...corrected];
-  const absentFrom = (list: DrinkPreset[]) => (preset: DrinkPreset) =>
-    !list.some(({ id }) => id === preset.id);
+export async function addDrink(
+  context: ActionContext,
+  nightId: string,
+  entry: DrinkEntry,
+  occasion: Occasion,
+): Promise<Change> {
+  const { profile, presets, newId, nowMs } = context;
+  const { when } = entry;
+  const seen = await locate(context, nightId);
+  const logs = occasion === 'forgotten' ? seen.logs : context.logs;
+  const placed = placeDrink(logs, seen.log, { occasion, when }, newId, nowMs);
+  refuseUnless('agoMs' in when || within(placed.atMs, placed.range), 'time_out_of_range');
 
-  await storage.remove(
-    {
-      drinks: change.before && !change.after ? [change.before.id] : [],
-      presets: state.presets.filter(absentFrom(presets)).map(({ id }) => id),
-    },
-    {
-      profile,
-      nights: changed.map(({ night }) => night),
-      drinks: change.after ? [change.after] : [],
-      presets: presets.filter((preset) => !state.presets.includes(preset)),
-    },
-  );
-  const newPresetId = presets.find(absentFrom(state.presets))?.id ?? null;
+  const drink = makeDrink(placed.log, entry, placed.atMs, newId(), nowMs);
+  const filled = withDrinks(logs, placed.log, [drink, ...placed.log.drinks], nowMs);
+  const startsNight = placed.occasion === 'new_night';
+  const ending = startsNight ? logs.filter(isActive) : [];
+  const isRecent = entry.remember || findPreset(presets, drink);
   return {
-    ...reflect(state, changed),
-    presets,
-    profile: profile ?? state.profile,
-    undoable: { ...change, night: edited.night, newPresetId, clockMs: state.clockMs },
+    deed: { verb: 'added', drink },
+    before: { profile, presets, logs: startsNight ? ending : [placed.log] },
+    after: {
+      profile: profileAfter(context, entry),
+      presets: isRecent ? withNewest(presets, drink, newId, nowMs) : presets,
+      logs: [...ending.map((log) => finishNight(log, profile, nowMs)), filled],
+    },
   };
 }
 
-/** A typed drink becomes a recent one. A tapped drink that already is one moves to the front. */
-function presetsAfter(work: Workspace, drink: Drink, typed: boolean): DrinkPreset[] {
-  const { presets } = work.state;
-  const { name, volumeMl, abvPct } = drink;
-  const known = findPreset(presets, drink);
-  if (!known && !typed) return presets;
-  const lastUsedAt = stampAfter(presets[0]?.lastUsedAt, work.nowMs);
-  return withNewest(presets, { id: work.newId(), name, volumeMl, abvPct, ...known, lastUsedAt });
+export async function repeatDrink(
+  context: ActionContext,
+  nightId: string,
+  occasion: Occasion,
+): Promise<Change> {
+  const serving = servingToRepeat((await locate(context, nightId)).log);
+  refuseUnless(serving, 'no_longer_there');
+  return addDrink(context, nightId, { ...serving, when: NOW }, occasion);
 }
 
-function profileAfter({ state, nowMs }: Workspace, typedIn?: VolumeUnit): Profile | undefined {
-  if (!state.profile || !typedIn || typedIn === state.profile.volumeUnit) return undefined;
-  return { ...state.profile, volumeUnit: typedIn, updatedAt: toIso(nowMs) };
-}
-
-/** `typedIn` is given for a drink from the form, and is the unit that the form remembers. */
-export async function addDrink(
-  work: Workspace,
-  night: Night,
-  entry: DrinkEntry,
-  typedIn?: VolumeUnit,
-): Update {
-  const located = await locate(work, night);
-  const after = makeDrink(located.log.night, entry, { id: work.newId() }, work.nowMs);
-  const presets = presetsAfter(work, after, typedIn !== undefined);
-  const profile = profileAfter(work, typedIn);
-  return commit(work, located, { before: null, after }, { presets, profile });
+/** A correction reaches the drink's recent tile. The old tile stays if another drink still is one. */
+function presetsAfterEdit(
+  { presets, newId, nowMs }: ActionContext,
+  logs: readonly NightLog[],
+  was: Drink,
+  drink: Drink,
+): DrinkPreset[] {
+  const tile = findPreset(presets, was);
+  if (!tile || sameServing(tile, drink)) return presets;
+  const others = logs.flatMap(({ drinks }) => drinks).filter((other) => other !== was);
+  const stillUsed = others.some((other) => sameServing(tile, other));
+  const kept = presets.filter((preset) => preset !== tile || stillUsed);
+  return withNewest(kept, drink, newId, nowMs);
 }
 
 export async function editDrink(
-  work: Workspace,
-  night: Night,
-  drinkId: string,
+  context: ActionContext,
+  { nightId, id }: Drink,
   entry: DrinkEntry,
-  typedIn?: VolumeUnit,
-): Update {
-  const located = await locate(work, night);
-  const before = storedDrink(located, drinkId);
-  const after = makeDrink(located.log.night, entry, before, work.nowMs);
-  return commit(work, located, { before, after }, { profile: profileAfter(work, typedIn) });
+): Promise<Change> {
+  const { profile, presets, newId, nowMs } = context;
+  const { log, logs } = await locate(context, nightId);
+  const was = storedDrink(log, id);
+  const asked = { occasion: occasionOfEdit(log), when: entry.when };
+  const { atMs, range } = placeDrink(logs, log, asked, newId, nowMs);
+  refuseUnless(atMs === toMs(was.consumedAt) || within(atMs, range), 'time_out_of_range');
+
+  const drink = changeDrink(was, entry, atMs, nowMs);
+  const after = { profile: profileAfter(context, entry) };
+  if (drink === was) return { before: { profile }, after };
+  const drinks = log.drinks.map((other) => (other === was ? drink : other));
+  return {
+    deed: { verb: 'edited', drink },
+    before: { profile, presets, logs: [log] },
+    after: {
+      ...after,
+      presets: presetsAfterEdit(context, logs, was, drink),
+      logs: [withDrinks(logs, log, drinks, nowMs)],
+    },
+  };
 }
 
-export async function deleteDrink(work: Workspace, night: Night, drinkId: string): Update {
-  const located = await locate(work, night);
-  return commit(work, located, { before: storedDrink(located, drinkId), after: null });
+export async function deleteDrink(context: ActionContext, { nightId, id }: Drink): Promise<Change> {
+  const { log, logs } = await locate(context, nightId);
+  const drink = storedDrink(log, id);
+  const others = log.drinks.filter((other) => other !== drink);
+  const change = changeOfNight(log, withDrinks(logs, log, others, context.nowMs));
+  return { ...change, deed: { verb: 'deleted', drink } };
 }
 
-export async function undo(work: Workspace): Update {
-  refuseUnless(work.state.undoable, 'no_longer_there');
-  const { night, before, after, newPresetId } = work.state.undoable;
-  const presets = work.state.presets.filter(({ id }) => id !== newPresetId);
-  const located = await locate(work, night);
-  const next = await commit(work, located, { before: after, after: before }, { presets });
-  return { ...next, undoable: null };
-}
-
-export async function removePreset({ state, storage }: Workspace, presetId: string): Update {
-  await storage.remove({ presets: [presetId] });
-  return { presets: state.presets.filter(({ id }) => id !== presetId) };
+export function removePreset({ presets }: ActionContext, presetId: string): Change {
+  const preset = presets.find(({ id }) => id === presetId);
+  refuseUnless(preset, 'no_longer_there');
+  return { before: { presets: [preset] }, after: {}, deed: { verb: 'removed', preset } };
 }

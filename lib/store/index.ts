@@ -1,89 +1,84 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { Refusal } from '@/lib/night/refusal';
-import { createQueue } from '@/lib/storage/queue';
-import type { Storage } from '@/lib/storage/types';
-import type { Outcome } from '@/types/outcome';
-import { addDrink, deleteDrink, editDrink, removePreset, undo } from './drinkActions';
-import {
-  deleteNight,
-  dismissNotice,
-  editPlan,
-  endNight,
-  endStaleNight,
-  startNight,
-} from './nightActions';
-import { createProfile, deleteAllData, updateProfile } from './profileActions';
-import { loadMoreHistory, open, openNight } from './readActions';
-import { NO_DATA, selectNowMs, type AppState } from './state';
-import type { Update, Workspace } from './workspace';
+import { refuseUnless } from '@/lib/night/refusal';
+import type { Preferences } from '@/types/records';
+import type { ActionResult } from '@/types/results';
+import type { ActionContext, Change } from './action';
+import * as drinkActions from './drinkActions';
+import * as nightActions from './nightActions';
+import { firstProfile, updateProfile } from './profileActions';
+import { createRunner, type StoreDependencies } from './runner';
+import { NO_DATA, type AppState } from './state';
 
-const ACTIONS = {
-  open,
-  createProfile,
-  updateProfile,
-  deleteAllData,
-  startNight,
-  editPlan,
-  endNight,
-  endStaleNight,
-  dismissNotice,
-  deleteNight,
-  addDrink,
-  editDrink,
-  deleteDrink,
-  undo,
-  removePreset,
-  loadMoreHistory,
-  openNight,
-};
+/** Each function that these files export is an action. */
+const CHANGES = { ...drinkActions, ...nightActions, updateProfile };
 
-type Action<Args extends unknown[]> = (work: Workspace, ...args: Args) => Update;
-type Bound<A> = A extends Action<infer Args> ? (...args: Args) => Promise<Outcome> : never;
-type BoundActions = { [Name in keyof typeof ACTIONS]: Bound<(typeof ACTIONS)[Name]> };
+type Action<Args extends unknown[]> = (
+  context: ActionContext,
+  ...args: Args
+) => Change | Promise<Change>;
+type Bound<A> = A extends Action<infer Args> ? (...args: Args) => Promise<ActionResult> : never;
+type BoundChanges = { [Name in keyof typeof CHANGES]: Bound<(typeof CHANGES)[Name]> };
 
-/** Actions never reject: they resolve to null, or to why nothing changed. */
-export interface Actions extends BoundActions {
-  /** Reads the clock again, and ends the night if it has gone stale. */
-  tick(): Promise<Outcome>;
+/** They run one at a time, and resolve to whether they worked. */
+export interface Actions extends BoundChanges {
+  open(): Promise<ActionResult>;
+  tick(): Promise<ActionResult>;
+  openNight(nightId: string): Promise<ActionResult>;
+  loadMoreHistory(): Promise<ActionResult>;
+  createProfile(preferences: Preferences): Promise<ActionResult>;
+  undo(): Promise<ActionResult>;
+  deleteAllData(): Promise<ActionResult>;
 }
 
 export interface AppStore extends StoreApi<AppState> {
   actions: Actions;
 }
 
-export interface Surroundings {
-  storage: Storage;
-  now: () => number;
-  newId: () => string;
-}
+export function createAppStore(dependencies: StoreDependencies): AppStore {
+  const { storage, now, newId } = dependencies;
+  const store = createStore<AppState>(() => ({ ...NO_DATA, phase: 'loading', nowMs: now() }));
+  const { getState, setState } = store;
+  const { queue, read, reread, commit, followClock, catchUp, context } = createRunner(
+    store,
+    dependencies,
+  );
 
-export function createAppStore({ storage, now, newId }: Surroundings): AppStore {
-  const store = createStore<AppState>(() => ({ ...NO_DATA, phase: 'loading', clockMs: now() }));
-  const enqueue = createQueue();
-
-  function bind(action: Action<never[]>): (...args: never[]) => Promise<Outcome> {
+  function bind(action: Action<never[]>): (...args: never[]) => Promise<ActionResult> {
     return (...args) =>
-      enqueue(async () => {
-        const state = { ...store.getState(), clockMs: now() };
-        try {
-          const next = await action({ state, storage, newId, nowMs: selectNowMs(state) }, ...args);
-          store.setState({ ...next, clockMs: now() });
-          return null;
-        } catch (error) {
-          return error instanceof Refusal ? error.code : 'storage';
-        }
+      queue(async () => {
+        await catchUp();
+        await commit(await action(context(), ...args));
       });
   }
 
-  const bound = Object.fromEntries(
-    Object.entries(ACTIONS).map(([name, action]) => [name, bind(action)]),
-  ) as BoundActions;
-
-  function tick(): Promise<Outcome> {
-    // Not queued: the signal must follow the clock even while a write is slow or failing.
-    store.setState({ clockMs: now() });
-    return bound.endStaleNight();
+  function takeBack(): Change {
+    const change = getState().undoable?.change;
+    refuseUnless(change, 'no_longer_there');
+    return { before: change.after, after: change.before };
   }
 
-  return { ...store, actions: { ...bound, tick } };
+  async function startAfresh(): Promise<void> {
+    setState({ undoable: null });
+    await reread(NO_DATA);
+  }
+
+  const bound = Object.entries(CHANGES).map(([name, action]) => [name, bind(action)]);
+  const actions: Actions = {
+    ...(Object.fromEntries(bound) as BoundChanges),
+    undo: bind(takeBack),
+    open: () => queue(startAfresh),
+    tick() {
+      // Not queued: the signal must follow the clock even while a write is slow.
+      followClock();
+      return queue(catchUp);
+    },
+    openNight: (openedNightId) => queue(() => read({ ...getState(), openedNightId })),
+    loadMoreHistory: () =>
+      // Doubling keeps the cost of reading from the top again in proportion.
+      queue(() => read({ ...getState(), historyLength: 2 * getState().history.nights.length + 1 })),
+    createProfile: (preferences) =>
+      queue(async () => commit(firstProfile(preferences, newId(), now()))),
+    deleteAllData: () => queue(() => storage.wipe().finally(startAfresh)),
+  };
+  return { ...store, actions };
 }

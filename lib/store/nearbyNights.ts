@@ -1,29 +1,40 @@
+import { LONGEST_NIGHT_MS } from '@/constants/limits';
 import { MINUTE_MS } from '@/constants/time';
-import { toIso } from '@/lib/format/instants';
-import { startMsOf } from '@/lib/night/clock';
-import { CARRY_REACH_MS } from '@/lib/night/limits';
-import type { Storage } from '@/lib/storage/types';
-import type { IsoTime, Night, NightLog } from '@/types/records';
+import { CARRY_REACH_MS } from '@/lib/night/carryOver';
+import { activeLog, findLog } from '@/lib/night/logs';
+import { refuseUnless } from '@/lib/night/refusal';
+import { startMsOf } from '@/lib/night/span';
+import type { Reader } from '@/lib/storage/types';
+import { toIso } from '@/lib/time/instants';
+import type { NightLog } from '@/types/records';
+import type { ActionContext } from './action';
 
-function reachBack(night: Night): IsoTime {
-  return toIso(startMsOf(night) - CARRY_REACH_MS);
+/** The nights that start from `fromMs` to `untilMs`, after those that can carry into them. */
+export function loadWithEarlier(
+  reader: Reader,
+  fromMs: number,
+  untilMs = fromMs + LONGEST_NIGHT_MS,
+): Promise<NightLog[]> {
+  return reader.loadLogs({
+    from: toIso(fromMs - CARRY_REACH_MS),
+    before: toIso(untilMs + MINUTE_MS),
+  });
 }
 
-/** `log`, last, after the nights that can carry into it. */
-export async function withEarlier(storage: Storage, log: NightLog): Promise<NightLog[]> {
-  const earlier = await storage.loadLogs({ from: reachBack(log.night), before: log.night.startAt });
-  // A night whose start is being moved later would find its own stored row.
-  return [...earlier.filter(({ night }) => night.id !== log.night.id), log];
+/** A night among those that carry into it or limit its times. Empty if it is gone. */
+export async function loadAround(reader: Reader, nightId: string): Promise<NightLog[]> {
+  const night = await reader.loadNight(nightId);
+  return night ? loadWithEarlier(reader, startMsOf(night)) : [];
 }
 
-/** The last night to start before `before`, or of all, after those that can carry into it. */
-export async function loadUpTo(storage: Storage, before?: IsoTime): Promise<NightLog[]> {
-  const [last] = await storage.loadLogs({ before, newest: 1 });
-  return last ? withEarlier(storage, last) : [];
-}
-
-/** Enough to recompute the peak of `night`, and of every night that it carries into. */
-export function loadAround(storage: Storage, night: Night): Promise<NightLog[]> {
-  const before = toIso(startMsOf(night) + CARRY_REACH_MS + MINUTE_MS);
-  return storage.loadLogs({ from: reachBack(night), before });
+/** A night as it is stored now, and its neighbours. The active night needs no read. */
+export async function locate(
+  context: ActionContext,
+  nightId: string,
+): Promise<{ log: NightLog; logs: NightLog[] }> {
+  const isTonight = activeLog(context.logs)?.night.id === nightId;
+  const logs = isTonight ? context.logs : await loadAround(context.reader, nightId);
+  const log = findLog(logs, nightId);
+  refuseUnless(log, 'no_longer_there');
+  return { log, logs };
 }

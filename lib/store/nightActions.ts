@@ -1,58 +1,79 @@
-import { isStale } from '@/lib/night/clock';
-import { correctedPeaks, finishNight } from '@/lib/night/ending';
-import { activeLog, findLog, isEnded } from '@/lib/night/logs';
+import { checkClock, repairedTimes } from '@/lib/night/clock';
+import { asActive, bodyOf, finishNight, resumableLog } from '@/lib/night/ending';
+import { activeLog, isEnded } from '@/lib/night/logs';
+import { makePastNight, type PastPlan } from '@/lib/night/pastNight';
 import { beginNight, replan, type Plan } from '@/lib/night/plan';
 import { refuseUnless } from '@/lib/night/refusal';
-import type { EndedNight, NightLog } from '@/types/records';
-import { loadAround, loadUpTo, withEarlier } from './nearbyNights';
-import { reflect } from './reflect';
-import type { Update, Workspace } from './workspace';
+import { toIso } from '@/lib/time/instants';
+import type { ActiveNight, EndedNight, Night, NightLog } from '@/types/records';
+import { changeOfNight, type ActionContext, type Change } from './action';
+import { loadWithEarlier, locate } from './nearbyNights';
 
-async function savePlanned({ storage }: Workspace, log: NightLog): Update {
-  const recent = await withEarlier(storage, log);
-  await storage.save({ nights: [log.night] });
-  // A start may have moved past the drink that Undo would bring back.
-  return { recent, undoable: null };
+function tonight({ logs }: ActionContext): NightLog<ActiveNight> {
+  const active = activeLog(logs);
+  refuseUnless(active, 'no_longer_there');
+  return active;
 }
 
-export async function startNight(work: Workspace, plan: Plan): Update {
-  refuseUnless(work.state.profile, 'no_longer_there');
-  const night = beginNight(work.state.recent, plan, work.newId(), work.nowMs);
-  return savePlanned(work, { night, drinks: [] });
-}
-
-export async function editPlan(work: Workspace, plan: Plan): Update {
-  return savePlanned(work, replan(work.state.recent, plan, work.nowMs));
-}
-
-export async function endNight({ state, storage, nowMs }: Workspace): Update {
-  const active = activeLog(state.recent);
-  refuseUnless(active && state.profile, 'no_longer_there');
-  const ended = finishNight(state.recent, active, state.profile, nowMs);
-  await storage.save({ nights: [ended.night] });
-  return { ...reflect(state, [ended]), undoable: null };
-}
-
-export async function endStaleNight(work: Workspace): Update {
-  const active = activeLog(work.state.recent);
-  return active && isStale(active.night, work.nowMs) ? endNight(work) : {};
-}
-
-export async function dismissNotice({ state, storage }: Workspace, noticed: EndedNight): Update {
-  const log = findLog(await loadAround(storage, noticed), noticed.id);
+async function pastNight(context: ActionContext, nightId: string): Promise<NightLog<EndedNight>> {
+  const { log } = await locate(context, nightId);
   refuseUnless(isEnded(log), 'no_longer_there');
-  const night: EndedNight = { ...log.night, autoEndNotice: 'dismissed' };
-  await storage.save({ nights: [night] });
-  return reflect(state, [{ ...log, night }]);
+  return log;
 }
 
-export async function deleteNight({ state, storage }: Workspace, doomed: EndedNight): Update {
-  const others = (await loadAround(storage, doomed)).filter(({ night }) => night.id !== doomed.id);
-  const corrected = correctedPeaks(others, doomed.startAt);
-  const next = reflect(state, corrected, doomed.id);
-  if (state.recent.at(-1)?.night.id === doomed.id) {
-    next.recent = await loadUpTo(storage, doomed.startAt);
-  }
-  await storage.remove({ nights: [doomed.id] }, { nights: corrected.map(({ night }) => night) });
-  return { ...next, undoable: null };
+function replaceNight({ nowMs }: ActionContext, log: NightLog, night: Night): Change {
+  return changeOfNight(log, { ...log, night: { ...night, updatedAt: toIso(nowMs) } });
+}
+
+export function startNight({ logs, newId, nowMs }: ActionContext, plan: Plan): Change {
+  return { before: {}, after: { logs: [beginNight(logs, plan, newId(), nowMs)] } };
+}
+
+export function editPlan(context: ActionContext, plan: Plan): Change {
+  return changeOfNight(tonight(context), replan(context.logs, plan, context.nowMs));
+}
+
+export function confirmStillOut(context: ActionContext): Change {
+  const log = tonight(context);
+  return replaceNight(context, log, { ...log.night, confirmedAt: toIso(context.nowMs) });
+}
+
+export function endNight(context: ActionContext): Change {
+  const log = tonight(context);
+  return changeOfNight(log, finishNight(log, context.profile, context.nowMs));
+}
+
+export function resumeNight(context: ActionContext): Change {
+  const log = resumableLog(context.logs, context.nowMs);
+  refuseUnless(log, 'no_longer_there');
+  return replaceNight(context, log, asActive(log.night));
+}
+
+export function repairClock({ logs, nowMs }: ActionContext): Change {
+  refuseUnless(checkClock(logs, nowMs) === 'repairable', 'no_longer_there');
+  return { before: { logs }, after: { logs: repairedTimes(logs, nowMs) } };
+}
+
+export async function addPastNight(context: ActionContext, plan: PastPlan): Promise<Change> {
+  const { reader, profile, newId, nowMs } = context;
+  const logs = await loadWithEarlier(reader, plan.startMs);
+  const log = makePastNight(logs, plan, profile, newId(), nowMs);
+  return { before: {}, after: { logs: [log] }, opensNightId: log.night.id };
+}
+
+export async function applyCurrentProfile(
+  context: ActionContext,
+  nightId: string,
+): Promise<Change> {
+  const log = await pastNight(context, nightId);
+  return replaceNight(context, log, { ...log.night, ...bodyOf(context.profile) });
+}
+
+export async function dismissNotice(context: ActionContext, nightId: string): Promise<Change> {
+  const log = await pastNight(context, nightId);
+  return replaceNight(context, log, { ...log.night, autoEndNotice: 'dismissed' });
+}
+
+export async function deleteNight(context: ActionContext, nightId: string): Promise<Change> {
+  return { before: { logs: [await pastNight(context, nightId)] }, after: {} };
 }

@@ -1,27 +1,30 @@
-import { toIso } from '@/lib/format/instants';
-import { checkRanges, refuseUnless } from '@/lib/night/refusal';
+import { checkRanges } from '@/lib/night/refusal';
+import { toIso } from '@/lib/time/instants';
 import type { Preferences, Profile } from '@/types/records';
-import { NO_DATA } from './state';
-import type { Update, Workspace } from './workspace';
+import type { ActionContext, Change } from './action';
 
-async function saveProfile({ storage }: Workspace, profile: Profile): Update {
-  checkRanges(profile);
-  await storage.save({ profile });
-  return { profile };
-}
-
-export async function createProfile(work: Workspace, preferences: Preferences): Update {
-  const createdAt = toIso(work.nowMs);
+export function firstProfile(preferences: Preferences, id: string, nowMs: number): Change {
+  checkRanges(preferences);
+  const createdAt = toIso(nowMs);
   const stamps = { ageConfirmedAt: createdAt, createdAt, updatedAt: createdAt };
-  return saveProfile(work, { ...preferences, ...stamps, id: work.newId() });
+  return { before: {}, after: { profile: { ...preferences, ...stamps, id } } };
 }
 
-export async function updateProfile(work: Workspace, changes: Partial<Preferences>): Update {
-  refuseUnless(work.state.profile, 'no_longer_there');
-  return saveProfile(work, { ...work.state.profile, ...changes, updatedAt: toIso(work.nowMs) });
+/** The very same profile if nothing in it differs. */
+export function profileWith(
+  { profile, nowMs }: ActionContext,
+  changes: Partial<Preferences>,
+): Profile {
+  checkRanges(changes);
+  const fields = Object.keys(changes) as (keyof Preferences)[];
+  return fields.every((field) => changes[field] === profile[field])
+    ? profile
+    : { ...profile, ...changes, updatedAt: toIso(nowMs) };
 }
 
-export async function deleteAllData({ state, storage }: Workspace): Update {
-  await (state.phase === 'ready' ? storage.wipe() : storage.discard());
-  return { ...NO_DATA, phase: 'ready' };
+export function updateProfile(context: ActionContext, changes: Partial<Preferences>): Change {
+  return {
+    before: { profile: context.profile },
+    after: { profile: profileWith(context, changes) },
+  };
 }

@@ -1,15 +1,15 @@
 import { HOUR_MS } from '@/constants/time';
-import { ceilToLocalHour, clockTimeOf } from '@/lib/format/instants';
+import { ceilToLocalHour, clockTimeOf } from '@/lib/time/localTime';
 import { textWidth } from './shapes';
 
 const VALUE_STEPS = [0.005, 0.01, 0.02, 0.05];
 const HOUR_STEPS = [1, 2, 3, 4, 6, 8, 12];
-const MOST_VALUE_STEPS = 4;
+const MAX_VALUE_STEPS = 4;
 const LABEL_GAP = 8;
 
 /** Round values from zero up to `topPct`. */
 export function valueTicks(topPct: number): number[] {
-  const enough = (step: number): boolean => topPct / step < MOST_VALUE_STEPS + 1;
+  const enough = (step: number): boolean => topPct / step < MAX_VALUE_STEPS + 1;
   let steps = VALUE_STEPS;
   while (!steps.some(enough)) steps = steps.map((step) => step * 10);
   const step = Math.min(...steps.filter(enough));
@@ -21,6 +21,7 @@ interface HourAxis {
   toMs: number;
   xOf: (ms: number) => number;
   label: (ms: number) => string;
+  zone: string;
   chartWidth: number;
 }
 
@@ -30,6 +31,7 @@ export function hourTicks({
   toMs,
   xOf,
   label,
+  zone,
   chartWidth,
 }: HourAxis): { x: number; text: string }[] {
   const widest = textWidth('00:00') + LABEL_GAP;
@@ -38,8 +40,12 @@ export function hourTicks({
 
   const ticks = [];
   let freeFromX = 0;
-  for (let ms = ceilToLocalHour(fromMs); ms <= toMs; ms = ceilToLocalHour(ms + HOUR_MS)) {
-    const { hours, minutes } = clockTimeOf(ms);
+  for (
+    let ms = ceilToLocalHour(fromMs, zone);
+    ms <= toMs;
+    ms = ceilToLocalHour(ms + HOUR_MS, zone)
+  ) {
+    const { hours, minutes } = clockTimeOf(ms, zone);
     if (hours % step !== 0 || minutes !== 0) continue;
     const tick = { x: xOf(ms), text: label(ms) };
     const half = textWidth(tick.text) / 2;

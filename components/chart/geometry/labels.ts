@@ -1,6 +1,6 @@
 import { CHART } from '@/constants/wording/chart';
 import { pointAt } from './lines';
-import type { Box, Point } from './shapes';
+import type { Point } from './shapes';
 import { placeTags, type Obstacle, type Tag, type TagRequest } from './tags';
 import type { ChartInput, Plot } from './types';
 
@@ -13,48 +13,45 @@ function around({ x, y }: Point, radius: number, cost: number): Obstacle {
 
 /** Decides which labels the chart has, and what they should keep clear of. */
 export function labelChart(input: ChartInput, plot: Plot, markers: readonly Point[]): Tag[] {
-  const { estimate, format, maxBacPct, endMs, nextFitMs } = input;
-  const { area, xOf, yOf } = plot;
-  const maxY = yOf(maxBacPct);
+  const { estimate, format, maxima, endMs } = input;
+  const { area, maxLine, xOf, yOf } = plot;
+  const maxAtPeakPct = (maxima.findLast(({ tMs }) => tMs <= estimate.peakAtMs) ?? maxima[0]).bacPct;
+  const levels = maxima.map(({ bacPct }, index) => {
+    const [from, to] = maxLine.slice(2 * index);
+    return { ...from, width: to.x - from.x, height: 0, bacPct, cost: COVER_COST.maxLine };
+  });
   const requests: TagRequest[] = [];
   const obstacles: Obstacle[] = [
     ...markers.map((marker) => around(marker, 3, COVER_COST.marker)),
-    { ...area, y: maxY, height: 0, cost: COVER_COST.maxLine },
+    ...levels,
   ];
 
+  // The high side is topmost, so it chooses first.
+  if (estimate.highSidePeakBacPct > 0) {
+    const anchor = { x: xOf(estimate.highSidePeakAtMs), y: yOf(estimate.highSidePeakBacPct) };
+    const text = CHART.highSide(format.bac(estimate.highSidePeakBacPct, maxAtPeakPct));
+    requests.push({ kind: 'highSide', text, anchors: [anchor] });
+    obstacles.push(around(anchor, 1, COVER_COST.marker));
+  }
   if (estimate.peakBacPct > 0) {
     const anchors = [{ x: xOf(estimate.peakAtMs), y: yOf(estimate.peakBacPct) }];
     requests.push({
       kind: 'peak',
-      text: CHART.peak(format.bac(estimate.peakBacPct, maxBacPct)),
+      text: CHART.peak(format.bac(estimate.peakBacPct, maxAtPeakPct)),
       anchors,
     });
   }
-  if (estimate.highSidePeakBacPct > 0) {
-    const anchor = { x: xOf(estimate.highSidePeakAtMs), y: yOf(estimate.highSidePeakBacPct) };
-    const text = CHART.highSide(format.bac(estimate.highSidePeakBacPct, maxBacPct));
-    requests.push({ kind: 'highSide', text, anchors: [anchor] });
-    obstacles.push(around(anchor, 1, COVER_COST.marker));
-  }
+  const longest = levels.reduce((found, level) => (level.width > found.width ? level : found));
   requests.push({
     kind: 'max',
-    text: CHART.max(format.bac(maxBacPct)),
-    anchors: [0.97, 0.6, 0.03].map((share) => ({ x: area.x + share * area.width, y: maxY })),
+    text: CHART.max(format.bac(longest.bacPct)),
+    anchors: [0.97, 0.6, 0.03].map((share) => ({
+      x: longest.x + share * longest.width,
+      y: longest.y,
+    })),
   });
-
-  for (const [kind, ms] of [
-    ['end', endMs],
-    ['nextFit', nextFitMs],
-  ] as const) {
-    if (ms === null) continue;
-    const line: Box = { ...area, x: xOf(ms), width: 0 };
-    const anchors = [0.05, 0.17, 0.3, 0.6, 0.85].map((share) => ({
-      x: line.x,
-      y: line.y + share * line.height,
-    }));
-    requests.push({ kind, text: CHART[kind](format.time(ms)), anchors });
-    obstacles.push({ ...line, cost: COVER_COST.upright });
-  }
+  if (endMs !== null)
+    obstacles.push({ ...area, x: xOf(endMs), width: 0, cost: COVER_COST.upright });
 
   for (let sample = 0; sample <= CURVE_SAMPLES; sample++) {
     const point = pointAt(

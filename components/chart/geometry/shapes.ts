@@ -1,3 +1,5 @@
+import { clamp } from '@/lib/math/range';
+
 export interface Point {
   x: number;
   y: number;
@@ -15,10 +17,6 @@ export function textWidth(text: string): number {
   const narrow = text.length - text.replace(/[ .:ilt]/g, '').length;
   const wide = text.length - text.replace(/[%‰AMP]/g, '').length;
   return FONT_SIZE * (0.64 * text.length - 0.3 * narrow + 0.3 * wide);
-}
-
-export function clamp(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
 }
 
 export function nearestOn(box: Box, { x, y }: Point): Point {

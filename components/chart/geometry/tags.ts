@@ -1,6 +1,7 @@
-import { clamp, nearestOn, overlaps, textWidth, type Box, type Point } from './shapes';
+import { clamp } from '@/lib/math/range';
+import { nearestOn, overlaps, textWidth, type Box, type Point } from './shapes';
 
-export type TagKind = 'max' | 'peak' | 'highSide' | 'end' | 'nextFit';
+export type TagKind = 'max' | 'peak' | 'highSide';
 
 export interface TagRequest {
   kind: TagKind;

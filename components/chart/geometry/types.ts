@@ -1,31 +1,28 @@
 import type { BacPoint, NightEstimate } from '@/lib/estimate';
-import type { Box } from './shapes';
+import type { Format } from '@/lib/format/userFormat';
+import type { Box, Point } from './shapes';
 
 export interface ChartInput {
   width: number;
   height: number;
   estimate: NightEstimate;
-  maxBacPct: number;
+  /** The first covers the start. Each later one is a step in the line. */
+  maxima: BacPoint[];
   startMs: number;
   /** Null for a past night, which is drawn solid throughout. */
   nowMs: number | null;
   endMs: number | null;
-  nextFitMs: number | null;
   drinkTimesMs: number[];
-  format: {
-    bac: (bacPct: number, limitPct?: number) => string;
-    bacNumber: (bacPct: number) => string;
-    time: (ms: number) => string;
-    hour: (ms: number) => string;
-  };
+  format: Format;
 }
 
 export interface Plot {
   area: Box;
   fromMs: number;
   toMs: number;
-  /** The corners of the estimate. */
+  /** The corners of the estimate, and of the maximum. */
   line: BacPoint[];
+  maxLine: Point[];
   xOf: (ms: number) => number;
   yOf: (bacPct: number) => number;
   msOf: (x: number) => number;

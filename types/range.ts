@@ -1,0 +1,5 @@
+/** Inclusive. */
+export interface Range {
+  min: number;
+  max: number;
+}
