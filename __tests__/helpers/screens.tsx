@@ -30,6 +30,21 @@ export async function openApp(prepare = async (_world) => {}, options = {}) {
 
 export const openFreshInstall = () => openApp(undefined, { profile: null });
 
+export async function openProfileSetup() {
+  const world = await openFreshInstall();
+  await tap('gate-age', 'gate-understand', 'gate-continue');
+  return world;
+}
+
+/** A night from the first of these times, with a beer at each, opened at `now`. */
+export const openAfterBeers = (times, now, plan = {}) =>
+  openApp(async (world) => {
+    await world.setClock(times[0]);
+    await world.plan(plan);
+    await world.drinkAt(times);
+    await world.setClock(now);
+  });
+
 export const openNight = (beers = 0, plan = {}, profile = {}) =>
   openApp(
     async (world) => {
@@ -108,3 +123,4 @@ export function expectText(id, ...parts) {
 }
 
 export const expectShown = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
+export const expectNotShown = (text) => expect(screen.queryAllByText(text)).toEqual([]);

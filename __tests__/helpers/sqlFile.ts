@@ -9,6 +9,7 @@ export async function createSqlFile(bytes?) {
   let db = new Database(bytes && Uint8Array.from(bytes));
   let open = false;
   let given = bytes;
+  let stalled;
 
   /** sql.js exports through SQLite. What that cannot read, it cannot have changed either. */
   function snapshot() {
@@ -33,7 +34,7 @@ export async function createSqlFile(bytes?) {
 
   const traced = (run) => async (sql, params) => {
     // Yields as a real call does, so that overlapping callers could interleave.
-    await Promise.resolve();
+    await stalled;
     if (!open) throw new Error('The connection is closed');
     file.statements.push(sql);
     if (file.failWhen?.(sql, file.statements.length - 1)) throw new Error('Injected failure');
@@ -46,6 +47,12 @@ export async function createSqlFile(bytes?) {
     rowsRead: [],
     /** Set to `(sql, index) => boolean` to make statements fail. */
     failWhen: null,
+    /** Holds every statement until the function that it returns is called. */
+    stall() {
+      let resume;
+      stalled = new Promise((resolve) => (resume = resolve));
+      return resume;
+    },
     query,
     /** Gives back the memory, for tests that make thousands. */
     dispose: () => db.close(),

@@ -17,9 +17,15 @@ export function refuseUnless(allowed: unknown, code: RefusalCode): asserts allow
   if (!allowed) throw new Refusal(code);
 }
 
-export function checkRanges(values: Partial<Record<keyof typeof RANGES, number>>): void {
-  for (const field of Object.keys(RANGES) as (keyof typeof RANGES)[]) {
+type Limited = Partial<Record<keyof typeof RANGES, number>>;
+
+export function inRanges(values: Limited): boolean {
+  return (Object.keys(RANGES) as (keyof Limited)[]).every((field) => {
     const value = values[field];
-    refuseUnless(value === undefined || within(value, RANGES[field]), 'out_of_range');
-  }
+    return value === undefined || within(value, RANGES[field]);
+  });
+}
+
+export function checkRanges(values: Limited): void {
+  refuseUnless(inRanges(values), 'out_of_range');
 }

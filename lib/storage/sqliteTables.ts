@@ -1,6 +1,6 @@
 import { isActive } from '@/lib/night/logs';
 import type { Drink, DrinkPreset, NightLog } from '@/types/records';
-import { checkAgainstTimes, checkAgainstTotals } from './damage';
+import { checkAgainstTimes, checkAgainstTotals, checkProfile } from './damage';
 import {
   COLUMNS,
   toEndedNight,
@@ -62,16 +62,15 @@ async function upsert(
 export function tablesOn(db: Connection): Tables {
   return {
     async load() {
-      const [profile] = await db.getAllAsync<ProfileRow>('SELECT * FROM profile', []);
+      const [row] = await db.getAllAsync<ProfileRow>('SELECT * FROM profile', []);
       const presets = await db.getAllAsync<DrinkPreset>(
         'SELECT * FROM presets ORDER BY lastUsedAt DESC',
         [],
       );
       const [latest] = await readLogs(db, { newest: 1 });
-      // A lost profile must not look like a first run.
-      if (latest && !profile) throw new StorageError();
-      const active = isActive(latest) ? latest : null;
-      return { profile: profile ? toProfile(profile) : null, presets, active };
+      const profile = row ? toProfile(row) : null;
+      checkProfile(profile, Boolean(latest));
+      return { profile, presets, active: isActive(latest) ? latest : null };
     },
 
     async loadNight(id) {
