@@ -103,9 +103,7 @@ test('History’s picture is in words too, a tap on it opens the night, and a mo
   });
   await tap('tab-history');
   expectText('history-month', '78.1 g');
-  expect(all('overview-night')[0]).toHaveAccessibleName(
-    'Wed 6 Jan: Peak 0.075 %. Kept max 0.080 %.',
-  );
+  expect(all('overview-night')[0]).toHaveAccessibleName('Peak 0.075 %, 6 Jan. Kept max 0.080 %.');
   await tap('overview-night');
   expectShown('Wed 6 Jan 2027');
 });

@@ -63,6 +63,31 @@ for (const name of Object.keys(SCENES)) {
 test.describe('at 320 wide', () => {
   test.use({ viewport: { width: 320, height: 568 } });
 
+  test('the gate shows the app’s name and both boxes without scrolling', async ({ app }) => {
+    await app.open();
+    for (const part of [
+      app.text('Alcohol Intake Estimator'),
+      app.get('gate-age'),
+      app.get('gate-understand'),
+    ]) {
+      await expect(part).toBeInViewport({ ratio: 0.99 });
+    }
+  });
+
+  test('a field that appears scrolls into view', async ({ app }) => {
+    await app.openWith();
+    await app.tap('plan-open', 'plan-set-end');
+    await expect(app.get('plan-end-time')).toBeInViewport({ ratio: 0.99 });
+    await app.tap('plan-earlier');
+    await expect(app.get('plan-start-time')).toBeInViewport({ ratio: 0.99 });
+  });
+
+  test('with large text, a tile is still in view as its sheet opens', async ({ app, page }) => {
+    await stage(app, 'drink-tiles');
+    await enlargeText(page);
+    await expect(app.get('tile-beer')).toBeInViewport({ ratio: 0.99 });
+  });
+
   test('field report 20: with large text the longest headline wraps, and + Drink and the footer stay', async ({
     app,
     page,
@@ -137,13 +162,14 @@ for (const [reducedMotion, moves] of [
   ['reduce', false],
   ['no-preference', true],
 ]) {
-  test(`with motion set to ${reducedMotion}, the signal ${moves ? 'fades' : 'switches'}`, async ({
+  test(`with motion set to ${reducedMotion}, the signal ${moves ? 'pulses' : 'is still'}`, async ({
     app,
     page,
   }) => {
     await page.emulateMedia({ reducedMotion });
     await app.openNight(2);
-    await expect(app.get('signal-amber')).toHaveCSS('transition-duration', moves ? '0.18s' : '0s');
+    await expect(app.get('signal-amber')).toHaveCSS('transition-duration', '0s');
+    await expect(app.get('signal-pulse')).toHaveCount(moves ? 1 : 0);
   });
 }
 

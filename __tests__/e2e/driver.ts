@@ -3,11 +3,10 @@ import { at } from '../helpers/samples';
 import { createWorld } from '../helpers/world';
 import { putDatabase } from './browserFiles';
 
-/** Uses the app as a person does, and counts the taps. */
+/** Uses the app as a person does. */
 export function drive(page) {
   const app = {
     page,
-    taps: 0,
     get: (id) => page.getByTestId(id).filter({ visible: true }),
     text: (text) => page.getByText(text).filter({ visible: true }),
     settle: () => expect(app.get('tap-shield')).toHaveCount(0),
@@ -15,7 +14,6 @@ export function drive(page) {
       for (const id of ids) {
         await app.settle();
         await app.get(id).first().click();
-        app.taps++;
       }
     },
     async fill(values) {
@@ -79,5 +77,10 @@ export const test = base.extend({
     expect(faults).toEqual([]);
   },
 });
+
+export async function centreOf(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return [x + width / 2, y + height / 2];
+}
 
 export { expect };

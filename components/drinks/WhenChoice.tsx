@@ -75,14 +75,15 @@ function TimeSteps({ placement: { atMs, range }, onChange }: Props): ReactElemen
         {STEPS.map(([way, minutes]) => {
           const stepMs = minutes * MINUTE_MS;
           const nextMs = clamp(atMs + (way === 'later' ? stepMs : -stepMs), range.min, range.max);
+          const label = (way === 'later' ? '+' : '−') + AGO_LABELS[minutes];
           return (
             <Button
-              key={way + minutes}
+              key={label}
               small
               inPlace
               look="quiet"
-              label={(way === 'later' ? '+' : '−') + AGO_LABELS[minutes]}
-              aria-label={DRINKS[way](formatDuration(stepMs))}
+              label={label}
+              aria-label={`${label}, ${DRINKS[way](formatDuration(stepMs))}`}
               testID={`${way}-${minutes}`}
               disabled={nextMs === atMs}
               onPress={() => onChange({ atMs: nextMs })}

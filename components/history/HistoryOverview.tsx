@@ -46,12 +46,12 @@ export function HistoryOverview({ nights, onOpen }: Props): ReactElement {
         <Peaks nights={shown} width={width} />
         {shown.map((night) => {
           const verdict = describeVerdict(night, format);
-          const startMs = startMsOf(night);
+          const date = format.date(startMsOf(night), 'dayOfMonth');
           return (
             <Tappable
               key={night.id}
               testID="overview-night"
-              aria-label={`${format.date(startMs, 'day')}: ${describePeak(night, format)}. ${verdict.text}.`}
+              aria-label={`${describePeak(night, format)}, ${date}. ${verdict.text}.`}
               onPress={() => onOpen(night.id)}
               style={styles.column}
             >
@@ -64,7 +64,7 @@ export function HistoryOverview({ nights, onOpen }: Props): ReactElement {
                 {format.bacNumber(night.peakBacPct, night.judgedMaxBacPct)}
               </Text>
               <Text variant="caption" tone="faint" allowFontScaling={false} style={styles.date}>
-                {format.date(startMs, 'dayOfMonth')}
+                {date}
               </Text>
             </Tappable>
           );
