@@ -67,15 +67,22 @@ export async function createSqlFile(bytes?) {
       ),
     async open() {
       open = true;
+      let unfinalized = 0;
       return {
         execAsync: traced((sql) => void db.exec(sql)),
-        runAsync: traced((sql, params) => db.run(sql, params)),
-        getAllAsync: traced((sql, params) => {
-          const rows = query(sql, params);
-          file.rowsRead = [...file.rowsRead, ...rows].slice(-100);
-          return rows;
-        }),
+        async prepareAsync(sql) {
+          unfinalized++;
+          return {
+            async executeAsync(params) {
+              const rows = await traced(query)(sql, params);
+              file.rowsRead = [...file.rowsRead, ...rows].slice(-100);
+              return { getAllAsync: async () => rows };
+            },
+            finalizeAsync: async () => void unfinalized--,
+          };
+        },
         async closeAsync() {
+          if (unfinalized > 0) throw new Error('SQLite does not close under a prepared statement');
           open = false;
           // Closing sql.js would delete its file, so this does what closing does.
           for (const sql of ON_CLOSING) await (async () => db.exec(sql))().catch(() => {});

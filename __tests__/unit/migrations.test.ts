@@ -1,3 +1,4 @@
+import { connectTo } from '@/lib/storage/connection';
 import { migrate, MIGRATIONS } from '@/lib/storage/migrations';
 import { insertFirstReleaseNight, openDump } from '../helpers/firstRelease';
 import { literalPeak } from '../helpers/literalModel';
@@ -162,10 +163,10 @@ describe('from schema 1', () => {
 describe('the runner', () => {
   async function runWith(extra) {
     const file = await openDump(MIGRATIONS.length);
-    const db = await file.open();
-    await db.execAsync('PRAGMA foreign_keys = ON');
+    const db = connectTo(await file.open());
+    await db.execute('PRAGMA foreign_keys = ON');
     const error = await migrate(db, [...MIGRATIONS, extra(file)]).catch((thrown) => thrown);
-    await db.closeAsync();
+    await db.close();
     return { failed: Boolean(error), version: versionOf(file), drinks: file.rows().drinks.length };
   }
 

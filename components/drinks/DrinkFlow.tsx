@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { OverlayHost } from '@/components/ui/Overlay';
 import { DRINKS } from '@/constants/wording/drinks';
 import { useActions, useLogs, useNowMs, useProfile } from '@/hooks/useAppState';
@@ -45,7 +45,8 @@ function CurrentStep({ task, drafts, onClose }: Props): ReactNode {
   const { repeatDrink } = useActions();
   const { save, problem } = useSave();
   const nowMs = useNowMs();
-  const logs = useLogs(nightId);
+  // The sheet closes as its drink is stored, and must not be drawn again on its way out.
+  const logs = useDeferredValue(useLogs(nightId));
   const [occasion, setOccasion] = useState(task.occasion);
   const [custom, setCustom] = useState<Partial<DrinkForm>>();
 

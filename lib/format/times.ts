@@ -1,9 +1,8 @@
 import { TZDateMini } from '@date-fns/tz';
 import { format } from 'date-fns/format';
-import { lightFormat } from 'date-fns/lightFormat';
 import { MINUTE_MS } from '@/constants/time';
 import { NEARBY_DAYS, REPEATED_HOUR } from '@/constants/wording/common';
-import { dayOf, repeatOf } from '@/lib/time/localTime';
+import { clockTimeOf, dayOf, repeatOf } from '@/lib/time/localTime';
 
 /** How the user's clock reads. */
 export interface ClockFace {
@@ -11,10 +10,14 @@ export interface ClockFace {
   clock24: boolean;
 }
 
+const twoDigits = (value: number): string => String(value).padStart(2, '0');
+
 /** The bare reading, as a time field holds it. */
 export function formatClockTime(ms: number, { zone, clock24 }: ClockFace): string {
+  const { hours, minutes } = clockTimeOf(ms, zone);
+  if (clock24) return `${twoDigits(hours)}:${twoDigits(minutes)}`;
   // A no-break space, so that "PM" is never alone on a line.
-  return lightFormat(new TZDateMini(ms, zone), clock24 ? 'HH:mm' : 'h:mm\u00a0a');
+  return `${hours % 12 || 12}:${twoDigits(minutes)}\u00a0${hours < 12 ? 'AM' : 'PM'}`;
 }
 
 export function formatTime(ms: number, face: ClockFace): string {
@@ -22,8 +25,8 @@ export function formatTime(ms: number, face: ClockFace): string {
   return formatClockTime(ms, face) + (repeat ? ` ${REPEATED_HOUR[repeat]}` : '');
 }
 
-export function formatHour(ms: number, { zone, clock24 }: ClockFace): string {
-  return lightFormat(new TZDateMini(ms, zone), clock24 ? 'HH:mm' : 'h a');
+export function formatHour(ms: number, face: ClockFace): string {
+  return formatClockTime(ms, face).replace(/:\d\d\u00a0/, ' ');
 }
 
 const DATE_PATTERNS = {

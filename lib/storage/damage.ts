@@ -25,7 +25,7 @@ export async function checkAgainstTimes(
   from: IsoTime,
   before: IsoTime,
 ): Promise<void> {
-  const [{ seconds }] = await db.getAllAsync<{ seconds: number }>(
+  const [{ seconds }] = await db.query<{ seconds: number }>(
     `SELECT total(unixepoch(consumedAt)) AS seconds
      FROM drinks INDEXED BY drinks_by_time CROSS JOIN nights ON nights.id = nightId
      WHERE consumedAt >= ?1 AND consumedAt < ?2 AND startAt >= ?1 AND startAt < ?2`,

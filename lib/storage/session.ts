@@ -1,6 +1,7 @@
+import { connectTo } from './connection';
 import { migrate } from './migrations';
 import { createQueue } from './queue';
-import { StorageError, type Connection, type DatabaseFile } from './types';
+import { asStorageError, type Connection, type DatabaseFile } from './types';
 
 /**
  * One connection behind one queue. expo-sqlite's own transaction helpers let other statements in,
@@ -15,21 +16,6 @@ export interface Session {
 // On iOS a commit reaches the disk only with `fullfsync`.
 const PRAGMAS = 'PRAGMA secure_delete = ON; PRAGMA synchronous = EXTRA; PRAGMA fullfsync = ON';
 
-function asStorageError(error: unknown): never {
-  throw error instanceof StorageError ? error : new StorageError('unreadable', error);
-}
-
-/** Marks what SQLite itself throws, so that a bug in the code around it is not mistaken for that. */
-function withStorageErrors(db: Connection): Connection {
-  return {
-    execAsync: (sql) => db.execAsync(sql).catch(asStorageError),
-    runAsync: (sql, params) => db.runAsync(sql, params).catch(asStorageError),
-    getAllAsync: <Row>(...query: Parameters<Connection['getAllAsync']>) =>
-      db.getAllAsync<Row>(...query).catch(asStorageError),
-    closeAsync: () => db.closeAsync().catch(asStorageError),
-  };
-}
-
 export function createSession(file: DatabaseFile): Session {
   const enqueue = createQueue();
   let connection: Connection | null = null;
@@ -37,7 +23,7 @@ export function createSession(file: DatabaseFile): Session {
   async function close(): Promise<void> {
     const open = connection;
     connection = null;
-    await open?.closeAsync();
+    await open?.close();
   }
 
   return {
@@ -45,10 +31,10 @@ export function createSession(file: DatabaseFile): Session {
       enqueue(async () => {
         try {
           if (!connection) {
-            connection = withStorageErrors(await file.open().catch(asStorageError));
-            await connection.execAsync(PRAGMAS);
+            connection = connectTo(await file.open().catch(asStorageError));
+            await connection.execute(PRAGMAS);
             await migrate(connection);
-            await connection.execAsync('PRAGMA foreign_keys = ON');
+            await connection.execute('PRAGMA foreign_keys = ON');
           }
           return await work(connection);
         } catch (error) {

@@ -12,9 +12,9 @@ export function createSqliteStorage(file: DatabaseFile): Storage {
 
   const transaction: Storage['transaction'] = (work) =>
     withDatabase(async (db) => {
-      await db.execAsync('BEGIN IMMEDIATE');
+      await db.execute('BEGIN IMMEDIATE');
       await work(tablesOn(db));
-      await db.execAsync('COMMIT');
+      await db.execute('COMMIT');
     });
 
   return {
@@ -30,7 +30,7 @@ export function createSqliteStorage(file: DatabaseFile): Storage {
     async wipe() {
       // Deleting rows overwrites them, which deleting a file does not. A damaged file may refuse
       // that, or hold pages that no table reaches, so the file goes either way.
-      await withDatabase((db) => db.execAsync(OVERWRITE_ROWS)).catch(() => undefined);
+      await withDatabase((db) => db.execute(OVERWRITE_ROWS)).catch(() => undefined);
       await deleteFile();
     },
   };

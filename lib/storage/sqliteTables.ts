@@ -24,12 +24,14 @@ function bounds({ from = '', before = '~', newest = -1 }: NightRange): [string, 
 
 async function readLogs(db: Connection, range: NightRange): Promise<NightLog[]> {
   const params = bounds(range);
-  const rows = await db.getAllAsync<NightRow>(`SELECT * FROM nights WHERE ${IN_RANGE}`, params);
-  const drinks = await db.getAllAsync<Drink>(
-    `SELECT * FROM drinks WHERE nightId IN (SELECT id FROM nights WHERE ${IN_RANGE})
-     ORDER BY consumedAt DESC, createdAt DESC`,
-    params,
-  );
+  const [rows, drinks] = await Promise.all([
+    db.query<NightRow>(`SELECT * FROM nights WHERE ${IN_RANGE}`, params),
+    db.query<Drink>(
+      `SELECT * FROM drinks WHERE nightId IN (SELECT id FROM nights WHERE ${IN_RANGE})
+       ORDER BY consumedAt DESC, createdAt DESC`,
+      params,
+    ),
+  ]);
   const logs = rows.reverse().map((row): NightLog => ({ night: toNight(row), drinks: [] }));
   const byId = new Map(logs.map((log) => [log.night.id, log]));
   for (const drink of drinks) byId.get(drink.nightId)?.drinks.push(drink);
@@ -50,7 +52,7 @@ async function upsert(
     .map((name) => `${name} = excluded.${name}`);
   for (let first = 0; first < records.length; first += ROWS_PER_STATEMENT) {
     const batch = records.slice(first, first + ROWS_PER_STATEMENT);
-    await db.runAsync(
+    await db.run(
       `INSERT INTO ${table} (${columns.join()}) VALUES ${batch.map(() => blanks).join()}
        ON CONFLICT (id) DO UPDATE SET ${updates.join()}`,
       batch.flatMap((record) => columns.map((name) => toSqlValue(Reflect.get(record, name)))),
@@ -62,19 +64,18 @@ async function upsert(
 export function tablesOn(db: Connection): Tables {
   return {
     async load() {
-      const [row] = await db.getAllAsync<ProfileRow>('SELECT * FROM profile', []);
-      const presets = await db.getAllAsync<DrinkPreset>(
-        'SELECT * FROM presets ORDER BY lastUsedAt DESC',
-        [],
-      );
-      const [latest] = await readLogs(db, { newest: 1 });
+      const [[row], presets, [latest]] = await Promise.all([
+        db.query<ProfileRow>('SELECT * FROM profile'),
+        db.query<DrinkPreset>('SELECT * FROM presets ORDER BY lastUsedAt DESC'),
+        readLogs(db, { newest: 1 }),
+      ]);
       const profile = row ? toProfile(row) : null;
       checkProfile(profile, Boolean(latest));
       return { profile, presets, active: isActive(latest) ? latest : null };
     },
 
     async loadNight(id) {
-      const [row] = await db.getAllAsync<NightRow>('SELECT * FROM nights WHERE id = ?', [id]);
+      const [row] = await db.query<NightRow>('SELECT * FROM nights WHERE id = ?', [id]);
       return row && toNight(row);
     },
 
@@ -88,12 +89,12 @@ export function tablesOn(db: Connection): Tables {
 
     async loadEndedNights(range) {
       const sql = `SELECT * FROM nights WHERE status = 'ended' AND ${IN_RANGE}`;
-      return (await db.getAllAsync<NightRow>(sql, bounds(range))).map(toEndedNight);
+      return (await db.query<NightRow>(sql, bounds(range))).map(toEndedNight);
     },
 
     async loadNotices() {
       const sql = "SELECT * FROM nights WHERE autoEndNotice = 'pending' ORDER BY startAt";
-      return (await db.getAllAsync<NightRow>(sql, [])).map(toEndedNight);
+      return (await db.query<NightRow>(sql)).map(toEndedNight);
     },
 
     async save(records) {
@@ -104,7 +105,7 @@ export function tablesOn(db: Connection): Tables {
     async remove(ids) {
       for (const table of LIST_TABLES) {
         for (const id of ids[table] ?? []) {
-          await db.runAsync(`DELETE FROM ${table} WHERE id = ?`, [id]);
+          await db.run(`DELETE FROM ${table} WHERE id = ?`, [id]);
         }
       }
     },

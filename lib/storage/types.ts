@@ -74,18 +74,35 @@ export class StorageError extends Error {
   }
 }
 
+export function asStorageError(error: unknown): never {
+  throw error instanceof StorageError ? error : new StorageError('unreadable', error);
+}
+
 export type SqlValue = string | number | null;
 
-/** The part of expo-sqlite that the app uses. */
 export interface Connection {
+  /** Any number of statements, without values. */
+  execute(sql: string): Promise<void>;
+  run(sql: string, params: SqlValue[]): Promise<unknown>;
+  /** Only for reading: expo-sqlite runs a statement again if its first run gave no row. */
+  query<Row>(sql: string, params?: SqlValue[]): Promise<Row[]>;
+  close(): Promise<void>;
+}
+
+/** The part of expo-sqlite that the app uses. */
+export interface Database {
   execAsync(sql: string): Promise<void>;
-  runAsync(sql: string, params: SqlValue[]): Promise<unknown>;
-  getAllAsync<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
+  prepareAsync(sql: string): Promise<Statement>;
   closeAsync(): Promise<void>;
 }
 
+export interface Statement {
+  executeAsync<Row>(params: SqlValue[]): Promise<{ getAllAsync(): Promise<Row[]> }>;
+  finalizeAsync(): Promise<void>;
+}
+
 export interface DatabaseFile {
-  open(): Promise<Connection>;
+  open(): Promise<Database>;
   /** Called only while closed. */
   delete(): Promise<void>;
 }

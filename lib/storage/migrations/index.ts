@@ -11,7 +11,7 @@ import { SCHEMA_2 } from './schema2';
 export const MIGRATIONS: readonly string[] = [SCHEMA_1, SCHEMA_2];
 
 async function pragma(db: Connection, name: string): Promise<unknown[]> {
-  const rows = await db.getAllAsync<object>(`PRAGMA ${name}`, []);
+  const rows = await db.query<object>(`PRAGMA ${name}`);
   return rows.flatMap(Object.values);
 }
 
@@ -24,16 +24,16 @@ export async function migrate(db: Connection, migrations = MIGRATIONS): Promise<
   // Rebuilding a damaged table would make its losses look like the truth.
   if (String(await pragma(db, 'integrity_check')) !== 'ok') throw new StorageError();
   // With foreign keys on, dropping `nights` erases every drink. No transaction can switch them.
-  await db.execAsync('PRAGMA foreign_keys = OFF');
-  await db.execAsync('BEGIN IMMEDIATE');
+  await db.execute('PRAGMA foreign_keys = OFF');
+  await db.execute('BEGIN IMMEDIATE');
   for (const statement of migrations.slice(version).join('').trim().split(/;\n/)) {
-    await db.execAsync(statement);
+    await db.execute(statement);
   }
 
   // Derived values come last and from today's rules, so that no migration depends on them.
   const tables = tablesOn(db);
   await tables.save({ nights: correctedVerdicts(await tables.loadLogs({}), -Infinity) });
   if ((await pragma(db, 'foreign_key_check')).length > 0) throw new StorageError();
-  await db.execAsync(`PRAGMA user_version = ${migrations.length}`);
-  await db.execAsync('COMMIT');
+  await db.execute(`PRAGMA user_version = ${migrations.length}`);
+  await db.execute('COMMIT');
 }
