@@ -17,4 +17,7 @@ const store = createAppStore({
   onError: reportBug,
 });
 
+// The database opens while the screens load.
+void store.actions.open();
+
 registerRootComponent(() => createElement(Root, { store }));

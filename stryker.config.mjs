@@ -10,7 +10,9 @@ export default {
     config: {
       ...logic,
       projects: [],
-      testMatch: ['<rootDir>/__tests__/unit/{estimate,estimateProperties,drinks,plans}.test.ts'],
+      testMatch: [
+        '<rootDir>/__tests__/unit/{estimate,estimateProperties,drinks,plans,clock,nightEdges,verdicts,servings,timeZones}.test.ts',
+      ],
     },
   },
   ignorePatterns: ['build', 'dist', 'docs'],

@@ -10,7 +10,7 @@ import { ErrorBoundary } from '@/components/safety/ErrorBoundary';
 import { ICON_FONT } from '@/components/ui/Icon';
 import { TapShield } from '@/components/ui/TapShield';
 import { COLUMN, THEMES } from '@/constants/theme';
-import { StoreContext, useActions, useAppState } from '@/hooks/useAppState';
+import { StoreContext, useAppState } from '@/hooks/useAppState';
 import { createFailureStore, FailureContext } from '@/hooks/useSave';
 import { createTapShield, TapShieldContext } from '@/hooks/useTapShield';
 import { ThemeContext } from '@/hooks/useTheme';
@@ -35,11 +35,9 @@ function CurrentScreen(): ReactNode {
 
 /** Holds the splash until the data and the icons are in. Above the boundary, so a crash lifts it too. */
 function WhenLoaded({ children }: { children: ReactNode }): ReactNode {
-  const { open } = useActions();
   const [fontLoaded, fontError] = useFonts(ICON_FONT);
   const loaded =
     useAppState(({ phase }) => phase !== 'loading') && (fontLoaded || fontError !== null);
-  useEffect(() => void open(), [open]);
   useEffect(() => {
     if (loaded) hideSplash();
   }, [loaded]);

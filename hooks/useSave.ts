@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { FAILURES } from '@/constants/wording/common';
 import { haptics } from '@/lib/device/haptics';
 import type { ActionResult, Failure } from '@/types/results';
+import { afterFrame } from './useAfterFrame';
 import { useTapShield } from './useTapShield';
 
 /** There is one for the whole app, so that any later save clears it. */
@@ -51,16 +52,20 @@ export function useSave(): Saver {
     failures.setState({ failure: null });
     shield.raise();
     const result = await action();
-    current.saving = false;
     // Again, because this is when things move.
     shield.raise();
-    if (result.ok) {
-      haptics.saved();
-      if (current.mounted) onSaved?.();
-    } else {
+    if (!result.ok) {
+      current.saving = false;
       haptics.failed();
       failures.setState({ failure: result.failure, owner: current.mounted ? id : null });
+      return;
     }
+    haptics.saved();
+    // The new signal is drawn first, and then the sheet is taken down.
+    afterFrame(() => {
+      current.saving = false;
+      if (current.mounted) onSaved?.();
+    });
   }
 
   return { save, problem: failure ? FAILURES[failure] : undefined };

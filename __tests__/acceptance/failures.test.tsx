@@ -168,16 +168,14 @@ test('the splash holds until the data is in, with no flash of the gate', async (
   await storage.save({ profile: { id: 'me', ...MAN } });
   let finishLoading;
   const load = () => new Promise((resolve) => (finishLoading = () => resolve(storage.load())));
-  render(
-    <Root
-      store={createAppStore({
-        storage: { ...storage, load },
-        now: Date.now,
-        newId: () => 'id',
-        onError: (error) => reportedBugs.push(error),
-      })}
-    />,
-  );
+  const store = createAppStore({
+    storage: { ...storage, load },
+    now: Date.now,
+    newId: () => 'id',
+    onError: (error) => reportedBugs.push(error),
+  });
+  void store.actions.open();
+  render(<Root store={store} />);
   await settle();
   expect(hideSplash).not.toHaveBeenCalled();
   expect(all('gate-age')).toEqual([]);

@@ -8,6 +8,7 @@ import {
   expectShown,
   expectText,
   fill,
+  finishWork,
   get,
   letTimePass,
   openAfterBeers,
@@ -182,6 +183,7 @@ describe('a screen reader', () => {
 
 test('the signal has its new colour before any frame of animation', async () => {
   await openNight(1);
-  await tap('repeat-drink');
+  fireEvent.press(get('repeat-drink'));
+  await finishWork();
   expect(get('signal-amber')).toHaveStyle({ backgroundColor: THEMES.light.signal.amber.fill });
 });

@@ -9,9 +9,15 @@ import { createWorld } from './world';
 export const get = (id) => screen.getByTestId(id);
 export const all = (id) => screen.queryAllByTestId(id);
 
-/** Lets the store's queue, and the forms' validation, run to their end. */
+const OVER_A_FRAME_MS = 20;
+
+/** Lets the store's queue run to its end. No frame is drawn. */
+export const finishWork = () => act(() => new Promise(setImmediate));
+
+/** The same, and then all that waits for the next frame. */
 export async function settle() {
-  await act(() => new Promise(setImmediate));
+  await finishWork();
+  await act(() => jest.advanceTimersByTimeAsync(OVER_A_FRAME_MS));
   for (const chart of all('chart'))
     fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 334 } } });
 }
@@ -23,6 +29,7 @@ export async function openApp(prepare = async (_world) => {}, options = {}) {
   await prepare(world);
   jest.setSystemTime(world.clockMs);
   world.store = world.newStore(() => Date.now());
+  void world.store.actions.open();
   render(<Root store={world.store} />);
   await settle();
   return world;

@@ -1,8 +1,11 @@
+import { fireEvent } from '@testing-library/react-native';
 import {
   all,
   expectNotShown,
   expectShown,
   expectText,
+  finishWork,
+  get,
   openApp,
   openNight,
   settle,
@@ -30,6 +33,19 @@ test('a failed setting is no longer reported once another is saved', async () =>
   world.file.failWhen = null;
   await tap('clock-12');
   expectNotShown(MESSAGE);
+});
+
+test('a tile pressed again between the new signal and the sheet’s going logs one drink', async () => {
+  const world = await openNight(1);
+  await tap('add-drink');
+  for (let press = 0; press < 2; press++) {
+    fireEvent.press(get('tile-beer'));
+    await finishWork();
+  }
+  expectText('signal', 'Wait until 21:50');
+  await settle();
+  expect(all('sheet')).toEqual([]);
+  expect(world.file.rows().drinks).toHaveLength(2);
 });
 
 describe('a slow save whose sheet has given way to another', () => {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import type { UseFormSetValue } from 'react-hook-form';
 import { AmountField } from '@/components/ui/AmountField';
 import { Choice } from '@/components/ui/Choice';
 import { Field } from '@/components/ui/Field';
@@ -17,30 +17,34 @@ const SHARE_OPTIONS = [...DRINKS.shares].map(([value, label]) => ({
   testID: `share-${value * 100}`,
 }));
 
-export function DrinkFields({ control }: { control: Control<DrinkForm> }): ReactElement {
-  const { field: name } = useController({ control, name: 'name' });
-  const { field: share } = useController({ control, name: 'share' });
+interface Props {
+  values: DrinkForm;
+  setValue: UseFormSetValue<DrinkForm>;
+}
+
+export function DrinkFields({ values, setValue }: Props): ReactElement {
+  const { name, volume, abv, share } = values;
   return (
     <>
       <Field
         label={DRINKS.name}
         testID="drink-name"
         placeholder={SERVING_NAMES.unnamed}
-        value={name.value}
-        onChangeText={name.onChange}
-        error={nameFits(name.value) ? undefined : DRINKS.nameTooLong}
+        value={name}
+        onChangeText={(text) => setValue('name', text)}
+        error={nameFits(name) ? undefined : DRINKS.nameTooLong}
       />
       <AmountField
-        control={control}
-        name="volume"
+        amount={volume}
+        onChange={(amount) => setValue('volume', amount)}
         label={DRINKS.volume}
         range={RANGES.volumeMl}
         units={VOLUME_UNITS}
         testID="drink-volume"
       />
       <AmountField
-        control={control}
-        name="abv"
+        amount={abv}
+        onChange={(amount) => setValue('abv', amount)}
         label={DRINKS.abv}
         range={RANGES.abvPct}
         testID="drink-abv"
@@ -49,8 +53,8 @@ export function DrinkFields({ control }: { control: Control<DrinkForm> }): React
         <Choice
           label={DRINKS.share}
           options={SHARE_OPTIONS}
-          value={share.value}
-          onChange={share.onChange}
+          value={share}
+          onChange={(chosen) => setValue('share', chosen)}
         />
       </Section>
     </>

@@ -1,6 +1,7 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { OverlayHost } from '@/components/ui/Overlay';
 import { DRINKS } from '@/constants/wording/drinks';
+import { useAfterFrame } from '@/hooks/useAfterFrame';
 import { useActions, useLogs, useNowMs, useProfile } from '@/hooks/useAppState';
 import { useSave } from '@/hooks/useSave';
 import { findLog, isActive } from '@/lib/night/logs';
@@ -46,7 +47,7 @@ function CurrentStep({ task, drafts, onClose }: Props): ReactNode {
   const { save, problem } = useSave();
   const nowMs = useNowMs();
   // The sheet closes as its drink is stored, and must not be drawn again on its way out.
-  const logs = useDeferredValue(useLogs(nightId));
+  const logs = useAfterFrame(useLogs(nightId));
   const [occasion, setOccasion] = useState(task.occasion);
   const [custom, setCustom] = useState<Partial<DrinkForm>>();
 

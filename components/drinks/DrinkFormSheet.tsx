@@ -42,10 +42,11 @@ export function DrinkFormSheet(props: Props): ReactElement {
   const [asking, setAsking] = useState(false);
   const handedOver = useRef(false);
 
-  const { control } = useForm({ defaultValues: initial });
+  const { control, setValue } = useForm({ defaultValues: initial });
   const values = useWatch({ control, compute: (all: DrinkForm) => all });
   const { field, when, waitFor } = useDrinkTime(
-    control,
+    values.time,
+    (time) => setValue('time', time),
     destination,
     drink && toMs(drink.consumedAt),
   );
@@ -129,7 +130,7 @@ export function DrinkFormSheet(props: Props): ReactElement {
       problem={problem}
       dialog={question}
     >
-      <DrinkFields control={control} />
+      <DrinkFields values={values} setValue={setValue} />
       {field}
     </Sheet>
   );

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { DRINKS } from '@/constants/wording/drinks';
 import { useFormat } from '@/hooks/useFormat';
-import { useTheme } from '@/hooks/useTheme';
+import { usePaint } from '@/hooks/usePaint';
 import { formatAmount, formatGrams } from '@/lib/format/numbers';
 import type { Format } from '@/lib/format/userFormat';
 import { gramsOf } from '@/lib/night/alcohol';
@@ -54,7 +54,7 @@ function DrinkTile(
   props: Omit<GridProps, 'tiles'> & { tile: Tile; inThirds?: boolean },
 ): ReactElement {
   const { tile, inThirds, sizesOnly, waitFor, terse, onLog } = props;
-  const { colors } = useTheme();
+  const paint = usePaint();
   const format = useFormat();
   const { serving } = tile;
   const grams = gramsOf(serving);
@@ -65,7 +65,7 @@ function DrinkTile(
     <Tappable
       testID={tile.id}
       onPress={() => onLog(serving)}
-      style={[styles.tile, inThirds && styles.third, { backgroundColor: colors.fill }]}
+      style={[styles.tile, inThirds && styles.third, paint.fill.fill]}
     >
       {!sizesOnly && !terse && <Icon name={servingIcon(serving)} style={styles.icon} />}
       <Text variant="strong" style={styles.name}>

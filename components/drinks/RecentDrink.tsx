@@ -7,7 +7,7 @@ import { RADIUS, SPACE } from '@/constants/theme';
 import { DRINKS } from '@/constants/wording/drinks';
 import { useActions, useAppState } from '@/hooks/useAppState';
 import { useFormat } from '@/hooks/useFormat';
-import { useTheme } from '@/hooks/useTheme';
+import { usePaint } from '@/hooks/usePaint';
 import { formatGrams } from '@/lib/format/numbers';
 import { gramsOf } from '@/lib/night/alcohol';
 import { selectUndoable } from '@/lib/store/state';
@@ -22,7 +22,7 @@ interface Props extends TileProps {
 
 /** Once removed it keeps its place, as its own Undo, so that nothing slides under the finger. */
 export function RecentDrink({ preset, waitFor, terse, onLog, save }: Props): ReactElement {
-  const { colors } = useTheme();
+  const paint = usePaint();
   const format = useFormat();
   const { removePreset, undo } = useActions();
   const removed = useAppState(({ presets }) => !presets.some(({ id }) => id === preset.id));
@@ -39,7 +39,7 @@ export function RecentDrink({ preset, waitFor, terse, onLog, save }: Props): Rea
           testID={removed ? undefined : 'tile-recent'}
           disabled={removed}
           onPress={() => onLog(preset)}
-          style={[styles.tile, { backgroundColor: colors.fill }]}
+          style={[styles.tile, paint.fill.fill]}
         >
           <Text variant="strong" numberOfLines={2}>
             {preset.name}

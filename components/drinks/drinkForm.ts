@@ -8,7 +8,7 @@ import type { Placement } from '@/lib/night/placement';
 import { toMs } from '@/lib/time/instants';
 import type { Drink, VolumeUnit } from '@/types/records';
 
-interface DrinkTime extends TimeValue {
+export interface DrinkTime extends TimeValue {
   /** The user has agreed that the night starts at this time, if it is earlier. */
   movesStart?: boolean;
 }

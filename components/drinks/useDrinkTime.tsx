@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
 import { Button } from '@/components/ui/Button';
 import { TimeField } from '@/components/ui/TimeField';
 import { TIME_PROBLEMS } from '@/constants/wording/common';
@@ -10,7 +9,7 @@ import { formatNearbyDay } from '@/lib/format/times';
 import { timeOfDrink } from '@/lib/night/clockTimes';
 import { movesStart, NOW, type When } from '@/lib/night/placement';
 import { startMsOf } from '@/lib/night/span';
-import { outOfReach, type DrinkForm } from './drinkForm';
+import { outOfReach, type DrinkTime } from './drinkForm';
 import { usePlacement, type Destination, type WaitFor } from './usePlacement';
 
 interface DrinkTimeControl {
@@ -22,13 +21,13 @@ interface DrinkTimeControl {
 
 /** The form's time. `storedMs` is that of the drink being edited, which may always stay. */
 export function useDrinkTime(
-  control: Control<DrinkForm>,
+  time: DrinkTime,
+  onChange: (time: DrinkTime) => void,
   destination: Destination,
   storedMs?: number,
 ): DrinkTimeControl {
   const format = useFormat();
   const nowMs = useNowMs();
-  const { value: time, onChange } = useController({ control, name: 'time' }).field;
   const when = time.ms === null ? NOW : { atMs: time.ms };
   const { placement, waitFor } = usePlacement(destination, when);
 

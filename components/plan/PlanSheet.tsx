@@ -96,8 +96,19 @@ export function PlanSheet({ onClose }: { onClose: () => void }): ReactElement {
         warning={standardDrinkCanFit(profile, plan.maxBacPct) ? undefined : NOTHING_FITS}
         onChange={(maxBacPct) => setValue('maxBacPct', maxBacPct)}
       />
-      <PlanEnd {...{ control, nowMs }} error={endError ? PLAN[endError] : undefined} />
-      <PlanStart {...{ control, nowMs, range }} begun={Boolean(current)} error={startError} />
+      <PlanEnd
+        value={values.end}
+        onChange={(end) => setValue('end', end)}
+        nowMs={nowMs}
+        error={endError ? PLAN[endError] : undefined}
+      />
+      <PlanStart
+        value={values.start}
+        onChange={(start) => setValue('start', start)}
+        {...{ nowMs, range }}
+        begun={Boolean(current)}
+        error={startError}
+      />
     </Sheet>
   );
 }

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
 import { AgoChoice } from '@/components/ui/AgoChoice';
 import { Choice } from '@/components/ui/Choice';
 import { Section } from '@/components/ui/Section';
-import { TimeField } from '@/components/ui/TimeField';
+import { TimeField, type TimeValue } from '@/components/ui/TimeField';
 import { HOUR_MS } from '@/constants/time';
 import { COMMON } from '@/constants/wording/common';
 import { PLAN } from '@/constants/wording/plan';
@@ -12,10 +11,10 @@ import { formatDuration, formatNearbyDay } from '@/lib/format/times';
 import { timeOfEnd, timeTonight } from '@/lib/night/clockTimes';
 import { ceilToLocalHour } from '@/lib/time/localTime';
 import type { Range } from '@/types/range';
-import type { PlanForm } from './planForm';
 
 interface Props {
-  control: Control<PlanForm>;
+  value: TimeValue;
+  onChange: (value: TimeValue) => void;
   nowMs: number;
   error?: string;
 }
@@ -27,9 +26,8 @@ function howFarOff(ms: number, nowMs: number, zone: string): string {
   return hint(formatNearbyDay(ms, nowMs, zone), formatDuration(Math.abs(ms - nowMs)));
 }
 
-export function PlanEnd({ control, nowMs, error }: Props): ReactElement {
+export function PlanEnd({ value, onChange, nowMs, error }: Props): ReactElement {
   const face = useFormat();
-  const { value, onChange } = useController({ control, name: 'end' }).field;
   const [appears, setAppears] = useState(false);
 
   function choose(timed: boolean): void {
@@ -70,9 +68,15 @@ interface StartProps extends Props {
   begun: boolean;
 }
 
-export function PlanStart({ control, nowMs, range, begun, error }: StartProps): ReactElement {
+export function PlanStart({
+  value,
+  onChange,
+  nowMs,
+  range,
+  begun,
+  error,
+}: StartProps): ReactElement {
   const face = useFormat();
-  const { value, onChange } = useController({ control, name: 'start' }).field;
   const startAgo = (agoMs: number): void => onChange({ ms: Math.max(range.min, nowMs - agoMs) });
 
   const field = value.ms !== null && (

@@ -60,8 +60,8 @@ export function StandardDrinkFields(): ReactElement {
         />
       </Section>
       <AmountField
-        control={control}
-        name="standardDrink"
+        amount={standardDrink}
+        onChange={(amount) => setValue('standardDrink', amount)}
         label={PROFILE.standardDrinkGrams}
         range={RANGES.standardDrinkGrams}
         whenEmpty={chosenGrams}

@@ -86,8 +86,8 @@ export function useProfileForm(
   const fields = (
     <FormProvider {...form}>
       <AmountField
-        control={form.control}
-        name="weight"
+        amount={values.weight}
+        onChange={(weight) => form.setValue('weight', weight)}
         label={PROFILE.weight}
         range={RANGES.weightKg}
         units={WEIGHT_UNITS}

@@ -1,18 +1,19 @@
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { UndoBar, useDrinkDeed } from '@/components/drinks/UndoBar';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { FOOTER } from '@/constants/wording/safety';
+import { useAfterFrame } from '@/hooks/useAfterFrame';
 import { useAppState } from '@/hooks/useAppState';
-import { useTheme } from '@/hooks/useTheme';
+import { usePaint } from '@/hooks/usePaint';
 import { latestLogs } from '@/lib/store/state';
 
 /** Stays under the thumb while the rest of Tonight scrolls. Undo shares the footer's line. */
 export function Dock({ children }: { children: ReactNode }): ReactElement {
-  const { colors } = useTheme();
+  const paint = usePaint();
   const nightId = useAppState((state) => latestLogs(state).at(-1)?.night.id);
-  const deed = useDeferredValue(useDrinkDeed(nightId));
+  const deed = useAfterFrame(useDrinkDeed(nightId));
   const footer = (
     <Text
       testID="footer"
@@ -25,7 +26,7 @@ export function Dock({ children }: { children: ReactNode }): ReactElement {
     </Text>
   );
   return (
-    <View testID="dock" style={[styles.dock, { borderColor: colors.groundFill }]}>
+    <View testID="dock" style={[styles.dock, paint.border.groundFill]}>
       {deed ? (
         <UndoBar onGround deed={deed}>
           {footer}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeWait } from '@/components/drinks/describeWait';
 import { Button } from '@/components/ui/Button';
@@ -11,23 +11,19 @@ import { DRINKS } from '@/constants/wording/drinks';
 import { useActions } from '@/hooks/useAppState';
 import { useFormat } from '@/hooks/useFormat';
 import { useSave } from '@/hooks/useSave';
-import { useTheme } from '@/hooks/useTheme';
+import { usePaint } from '@/hooks/usePaint';
 import { formatGrams } from '@/lib/format/numbers';
 import { gramsOf } from '@/lib/night/alcohol';
 import type { OpensOverlay } from './overlay';
 import { useTonight } from './TonightForecast';
 
 export function LogButtons({ onOpen }: OpensOverlay): ReactElement {
-  const { colors } = useTheme();
-  const format = useFormat();
+  const paint = usePaint();
   const { repeatDrink } = useActions();
   const { save, problem } = useSave();
-  const { night, estimate, quiet, repeat } = useTonight();
+  const { night, quiet, repeat } = useTonight();
   const nightId = night.id;
-  const name = repeat?.serving.name;
-  const caption =
-    repeat &&
-    (describeWait(repeat.wait, format, estimate.nowMs) ?? formatGrams(gramsOf(repeat.serving)));
+  const canRepeat = repeat !== undefined;
 
   function logAgain(): void {
     if (quiet) onOpen({ nightId, repeat: true });
@@ -42,18 +38,13 @@ export function LogButtons({ onOpen }: OpensOverlay): ReactElement {
         </Card>
       )}
       <View style={styles.buttons}>
-        {name && (
+        {canRepeat && (
           <Tappable
             testID="repeat-drink"
             onPress={logAgain}
-            style={[styles.repeat, { backgroundColor: colors.groundFill }]}
+            style={[styles.repeat, paint.fill.groundFill]}
           >
-            <Text variant="row" tone="onGround" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-              {DRINKS.repeat(name)}
-            </Text>
-            <Text variant="caption" tone="onGroundFaint" maxFontSizeMultiplier={1.3}>
-              {caption}
-            </Text>
+            <RepeatWords />
           </Tappable>
         )}
         <Button
@@ -64,6 +55,24 @@ export function LogButtons({ onOpen }: OpensOverlay): ReactElement {
           style={styles.add}
         />
       </View>
+    </>
+  );
+}
+
+/** Apart from the button, so that a new time does not redraw it. */
+function RepeatWords(): ReactNode {
+  const format = useFormat();
+  const { estimate, repeat } = useTonight();
+  if (!repeat) return null;
+  const { serving, wait } = repeat;
+  return (
+    <>
+      <Text variant="row" tone="onGround" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+        {DRINKS.repeat(serving.name)}
+      </Text>
+      <Text variant="caption" tone="onGroundFaint" maxFontSizeMultiplier={1.3}>
+        {describeWait(wait, format, estimate.nowMs) ?? formatGrams(gramsOf(serving))}
+      </Text>
     </>
   );
 }

@@ -38,7 +38,7 @@ export function SignalBand(): ReactElement {
         <Icon
           name={estimate.reason === 'above_max' ? 'warning' : ICONS[color]}
           size={34}
-          color={ink}
+          style={inked}
         />
         <SpokenText
           testID="signal-headline"

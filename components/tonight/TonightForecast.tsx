@@ -1,4 +1,5 @@
-import { createContext, use, useDeferredValue, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
+import { useAfterFrame } from '@/hooks/useAfterFrame';
 import { useLogs, useNowMs, useProfile } from '@/hooks/useAppState';
 import { drinkWaits, type DrinkWait } from '@/lib/night/advice';
 import { gramsOf } from '@/lib/night/alcohol';
@@ -29,7 +30,7 @@ function deriveTonight(logs: NightLog[], profile: Profile, nowMs: number): Tonig
 /** Derives the active night's forecast once. Only the parts that read it are drawn again. */
 export function TonightForecast({ children }: { children: ReactNode }): ReactNode {
   const current = deriveTonight(useLogs(), useProfile(), useNowMs());
-  const deferred = useDeferredValue(current);
+  const deferred = useAfterFrame(current);
   return (
     current && (
       <Current value={current}>

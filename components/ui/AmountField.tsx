@@ -1,10 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import {
-  useController,
-  type Control,
-  type FieldPathByValue,
-  type FieldValues,
-} from 'react-hook-form';
 import { COMMON } from '@/constants/wording/common';
 import { PROFILE } from '@/constants/wording/profile';
 import {
@@ -21,13 +15,13 @@ import type { Range } from '@/types/range';
 import { Choice } from './Choice';
 import { Field } from './Field';
 
-interface Props<Form extends FieldValues> {
-  control: Control<Form>;
-  name: FieldPathByValue<Form, Amount>;
+interface Props<In extends Unit> {
+  amount: Amount<In>;
+  onChange: (amount: Amount<In>) => void;
   label: string;
   range: Range;
   /** Offers a choice between these. */
-  units?: readonly Unit[];
+  units?: readonly In[];
   /** Makes the field optional, and is shown in it while it is empty. */
   whenEmpty?: number;
   testID: string;
@@ -40,11 +34,9 @@ function hintFor({ value, unit }: Reading, selected: Unit, range: Range): string
   return unit === selected ? formatRange(range, unit) : PROFILE.echo(formatAmount(value, selected));
 }
 
-export function AmountField<Form extends FieldValues>(props: Props<Form>): ReactElement {
-  const { control, name, label, range, units, whenEmpty, testID } = props;
-  const { field } = useController({ control, name });
+export function AmountField<In extends Unit>(props: Props<In>): ReactElement {
+  const { amount, onChange, label, range, units, whenEmpty, testID } = props;
   const [stage, setStage] = useState<'untouched' | 'typing' | 'left'>('untouched');
-  const amount: Amount = field.value;
   const reading = readAmount(amount, range);
 
   // "7" is on its way to "70", and an empty field is no error until the user has been in it.
@@ -54,11 +46,11 @@ export function AmountField<Form extends FieldValues>(props: Props<Form>): React
 
   function type(text: string, pounds: string): void {
     setStage('typing');
-    field.onChange(typedAmount(text, amount.unit, pounds));
+    onChange(typedAmount(text, amount.unit, pounds));
   }
 
   // Stones need the whole line for their two boxes.
-  const unitsUnder = units?.includes('st');
+  const unitsUnder = units?.some((unit) => unit === 'st');
   const unitChoice = units && (
     <Choice
       compact={!unitsUnder}
@@ -69,7 +61,7 @@ export function AmountField<Form extends FieldValues>(props: Props<Form>): React
         testID: `unit-${unit}`,
       }))}
       value={amount.unit}
-      onChange={(unit) => field.onChange(switchUnit(amount, unit))}
+      onChange={(unit) => onChange(switchUnit(amount, unit))}
     />
   );
   const pounds = {

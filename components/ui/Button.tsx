@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
+import { usePaint } from '@/hooks/usePaint';
 import { useTheme } from '@/hooks/useTheme';
 import type { ColorName } from '@/types/theme';
 import { useShareOfRow } from './ButtonRow';
@@ -45,6 +46,7 @@ export function Button({
   ...props
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const paint = usePaint();
   const shareOfRow = useShareOfRow();
   const { fill, ink, raised }: Look = LOOKS[props.disabled ? 'disabled' : look];
   return (
@@ -53,7 +55,7 @@ export function Button({
       style={[
         styles.button,
         iconOnly ? styles.round : small ? styles.small : styles.full,
-        fill && { backgroundColor: colors[fill] },
+        fill && paint.fill[fill],
         fill && raised && { boxShadow: `0 3px 10px ${colors[fill]}33` },
         shareOfRow,
         style,

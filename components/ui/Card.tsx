@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
+import { usePaint } from '@/hooks/usePaint';
 import type { ColorName } from '@/types/theme';
 
 interface Props extends ViewProps {
@@ -10,18 +10,15 @@ interface Props extends ViewProps {
 }
 
 export function Card({ fill = 'card', padded, style, ...props }: Props): ReactElement {
-  const { colors } = useTheme();
+  const paint = usePaint();
   return (
-    <View
-      style={[styles.card, padded && styles.padded, { backgroundColor: colors[fill] }, style]}
-      {...props}
-    />
+    <View style={[styles.card, padded && styles.padded, paint.fill[fill], style]} {...props} />
   );
 }
 
 export function Divider({ indent }: { indent: number }): ReactElement {
-  const { colors } = useTheme();
-  return <View style={[styles.divider, { marginLeft: indent, backgroundColor: colors.divider }]} />;
+  const paint = usePaint();
+  return <View style={[styles.divider, paint.fill.divider, { marginLeft: indent }]} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
+import { usePaint } from '@/hooks/usePaint';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -62,10 +62,10 @@ interface BoxProps extends Option<unknown> {
 
 function OptionBox(props: BoxProps): ReactElement {
   const { label, caption, spoken, testID, minWidth, inPlace, chosen, onPress } = props;
-  const { colors } = useTheme();
+  const paint = usePaint();
   const look = chosen
-    ? { borderColor: colors.accent, backgroundColor: colors.accentFill }
-    : { borderColor: colors.fill, backgroundColor: colors.fill };
+    ? [paint.border.accent, paint.fill.accentFill]
+    : [paint.border.fill, paint.fill.fill];
   return (
     <Tappable
       role="radio"

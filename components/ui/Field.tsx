@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { RADIUS, SPACE, TARGET, TYPE } from '@/constants/theme';
+import { usePaint } from '@/hooks/usePaint';
 import { useTheme } from '@/hooks/useTheme';
 import { KeptInView } from './FormScroll';
 import { SpokenText, Text } from './Text';
@@ -29,14 +30,10 @@ interface FrameProps extends FieldFrameProps {
 /** A label over a filled box, with the hint or the error beneath. */
 export function FieldFrame(props: FrameProps): ReactElement {
   const { label, hint, error, matched, appears, beside, inUse, children } = props;
-  const { colors } = useTheme();
-  const borderColor = error ? colors.danger : matched ? colors.success : colors.outline;
+  const paint = usePaint();
+  const border = paint.border[error ? 'danger' : matched ? 'success' : 'outline'];
   const box = (
-    <View
-      style={[styles.box, { backgroundColor: colors.fill, borderColor }, !!beside && styles.shared]}
-    >
-      {children}
-    </View>
+    <View style={[styles.box, paint.fill.fill, border, !!beside && styles.shared]}>{children}</View>
   );
   return (
     <KeptInView inUse={inUse} appears={appears} style={styles.field}>
@@ -102,7 +99,7 @@ interface Props extends FieldFrameProps, InputProps {
 
 export function Field(props: Props): ReactElement {
   const { label, hint, error, matched, appears, beside, under, second, onBlur, ...first } = props;
-  const { colors } = useTheme();
+  const paint = usePaint();
   const [inUse, setInUse] = useState(false);
   const input: InputProps = {
     'aria-label': label,
@@ -117,7 +114,7 @@ export function Field(props: Props): ReactElement {
   return (
     <FieldFrame {...{ label, hint, error, matched, appears, beside, under, inUse }}>
       <Input aria-invalid={Boolean(error)} {...input} />
-      {second && <View style={[styles.partition, { backgroundColor: colors.outline }]} />}
+      {second && <View style={[styles.partition, paint.fill.outline]} />}
       {second && <Input aria-invalid={Boolean(error)} {...input} {...second} />}
     </FieldFrame>
   );

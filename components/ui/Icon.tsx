@@ -1,8 +1,8 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
+import { StyleSheet, Text, View, type StyleProp, type TextStyle } from 'react-native';
 import { RADIUS } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
+import { usePaint } from '@/hooks/usePaint';
 import type { ColorName } from '@/types/theme';
 
 export type IconName = keyof typeof MaterialIcons.glyphMap;
@@ -13,14 +13,25 @@ interface Props {
   name: IconName;
   size?: number;
   tone?: ColorName;
-  color?: string;
   style?: StyleProp<TextStyle>;
 }
 
-/** Always beside words or inside a labelled control, so screen readers skip it. */
-export function Icon({ name, size = 22, tone = 'accent', color, style }: Props): ReactElement {
-  const { colors } = useTheme();
-  return <MaterialIcons aria-hidden {...{ name, size, style }} color={color ?? colors[tone]} />;
+/**
+ * Always beside words or inside a labelled control, so screen readers skip it. One text view: the
+ * root has loaded the font, which the library's two wrappers would each time see to.
+ */
+export function Icon({ name, size = 22, tone = 'accent', style }: Props): ReactElement {
+  const paint = usePaint();
+  return (
+    <Text
+      aria-hidden
+      selectable={false}
+      allowFontScaling={false}
+      style={[styles.glyph, paint.ink[tone], { fontSize: size }, style]}
+    >
+      {String.fromCodePoint(Number(MaterialIcons.glyphMap[name]))}
+    </Text>
+  );
 }
 
 interface BadgeProps extends Props {
@@ -34,15 +45,16 @@ export function IconBadge({
   round,
   ...icon
 }: BadgeProps): ReactElement {
-  const { colors } = useTheme();
+  const paint = usePaint();
   const shape = { width: size, height: size, borderRadius: round ? RADIUS.round : RADIUS.field };
   return (
-    <View style={[styles.badge, shape, { backgroundColor: colors[fill] }]}>
+    <View style={[styles.badge, shape, paint.fill[fill]]}>
       <Icon {...icon} size={Math.round(size * 0.55)} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  glyph: { fontFamily: MaterialIcons.getFontFamily() },
   badge: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -13,7 +13,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_MS, SPACE } from '@/constants/theme';
 import { useTapShield } from '@/hooks/useTapShield';
-import { useTheme } from '@/hooks/useTheme';
+import { usePaint } from '@/hooks/usePaint';
 import { COVERED, moveFocusInto, returnFocusTo, type Focusable } from './access';
 import { lastTapped } from './lastTapped';
 import { TapShield } from './TapShield';
@@ -81,7 +81,7 @@ interface LayerProps {
 
 export function OverlayLayer(props: LayerProps): ReactElement {
   const { placement, heading, covered, onClose, children } = props;
-  const { colors } = useTheme();
+  const paint = usePaint();
   const closers = use(Closers);
   const layer = useRef<View>(null);
   const { top } = useSafeAreaInsets();
@@ -109,7 +109,7 @@ export function OverlayLayer(props: LayerProps): ReactElement {
       style={[styles.layer, { justifyContent: placement, paddingTop: top + SPACE.sm }]}
     >
       <View
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+        style={[StyleSheet.absoluteFill, paint.fill.scrim]}
         onStartShouldSetResponder={() => true}
         onResponderRelease={onClose}
       />

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
+import { usePaint } from '@/hooks/usePaint';
 import { FormScroll } from './FormScroll';
 import { Problem } from './Note';
 
@@ -18,12 +18,12 @@ export function ScrollWithFooter({
   problem,
   children,
 }: ScrollWithFooterProps): ReactElement {
-  const { colors } = useTheme();
+  const paint = usePaint();
   return (
     <>
       <FormScroll style={styles.content}>{children}</FormScroll>
       {footer && (
-        <View style={[styles.footer, { borderColor: colors.divider }]}>
+        <View style={[styles.footer, paint.border.divider]}>
           <Problem>{problem}</Problem>
           {footer}
         </View>

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { COLUMN, MOTION_MS, RADIUS, SPACE } from '@/constants/theme';
 import { COMMON } from '@/constants/wording/common';
-import { useTheme } from '@/hooks/useTheme';
+import { usePaint } from '@/hooks/usePaint';
 import { ScrollWithFooter, type ScrollWithFooterProps } from './ScrollWithFooter';
 import { Button } from './Button';
 import { OverlayHost, OverlayLayer } from './Overlay';
@@ -23,7 +23,7 @@ const RISE = 48;
 const CLOSING = { distance: 90, velocity: 900 };
 
 export function Sheet({ title, onClose, dialog, ...content }: Props): ReactElement {
-  const { colors } = useTheme();
+  const paint = usePaint();
   const { bottom } = useSafeAreaInsets();
   const heading = useRef<NativeText>(null);
   const offset = useSharedValue(RISE);
@@ -39,7 +39,6 @@ export function Sheet({ title, onClose, dialog, ...content }: Props): ReactEleme
       else offset.set(withTiming(0, { duration: MOTION_MS.quick }));
     });
 
-  const frame = { backgroundColor: colors.card, paddingBottom: bottom };
   return (
     <OverlayHost label={title}>
       <OverlayLayer
@@ -48,13 +47,13 @@ export function Sheet({ title, onClose, dialog, ...content }: Props): ReactEleme
         covered={Boolean(dialog)}
         onClose={onClose}
       >
-        <Animated.View testID="sheet" style={[styles.sheet, frame, position]}>
+        <Animated.View
+          testID="sheet"
+          style={[styles.sheet, paint.fill.card, { paddingBottom: bottom }, position]}
+        >
           <GestureDetector gesture={drag}>
             <View collapsable={false} style={styles.header}>
-              <View
-                testID="sheet-handle"
-                style={[styles.handle, { backgroundColor: colors.outline }]}
-              />
+              <View testID="sheet-handle" style={[styles.handle, paint.fill.outline]} />
               <View style={styles.titleLine}>
                 <Text ref={heading} role="heading" aria-level={1} variant="title">
                   {title}

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement, type Ref } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { LARGEST_TEXT, TYPE } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
+import { usePaint } from '@/hooks/usePaint';
 import { announce } from '@/lib/device/announce';
 import type { ColorName } from '@/types/theme';
 
@@ -19,17 +19,11 @@ export function Text({
   style,
   ...props
 }: Props): ReactElement {
-  const { colors } = useTheme();
+  const paint = usePaint();
   return (
     <NativeText
       maxFontSizeMultiplier={Math.min(2, LARGEST_TEXT / TYPE[variant].fontSize)}
-      style={[
-        styles.text,
-        styles[variant],
-        centered && styles.centered,
-        { color: colors[tone] },
-        style,
-      ]}
+      style={[styles.text, styles[variant], centered && styles.centered, paint.ink[tone], style]}
       {...props}
     />
   );
