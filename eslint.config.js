@@ -76,7 +76,7 @@ module.exports = defineConfig([
             {
               target: 'components/ui',
               from: 'hooks',
-              except: ['./useTheme.ts', './useTapShield.ts'],
+              except: ['./useTheme.ts', './usePaint.ts', './useTapShield.ts'],
             },
             { target: 'components/ui', from: 'lib/store' },
           ],

@@ -24,10 +24,11 @@ export function drawCurve(timeline: Timeline, limitMin: number): BacPoint[] {
   let count = 0;
   for (let index = 0; index < timeline.length; index++) {
     const { fromMin, toMin, bacPct, slopePctPerMin } = timeline[index];
-    const length = Math.min(toMin, endMin) - fromMin;
-    for (let step = 0, tMs = fromMin * MINUTE_MS; step < length; step++, tMs += MINUTE_MS) {
-      const value = bacPct + slopePctPerMin * step;
+    const untilMs = Math.min(toMin, endMin) * MINUTE_MS;
+    let value = bacPct;
+    for (let tMs = fromMin * MINUTE_MS; tMs < untilMs; tMs += MINUTE_MS) {
       points[count++] = { tMs, bacPct: value > 0 ? value : 0 };
+      value += slopePctPerMin;
     }
   }
   return points;
@@ -46,7 +47,10 @@ export function drawHighSide(timeline: Timeline, limitMin: number): BacPoint[] {
     const endMin = Math.min(stretch.toMin, limitMin);
     const zeroMin =
       stretch.fromMin + minutesToZero(stretch.highSidePct, HIGH_SIDE_FALL_PCT_PER_MIN);
-    points.push(highSidePoint(stretch, stretch.fromMin));
+    points.push({
+      tMs: stretch.fromMin * MINUTE_MS,
+      bacPct: Math.max(stretch.highSidePct, stretch.bacPct),
+    });
     if (zeroMin < endMin) points.push(highSidePoint(stretch, zeroMin));
     points.push(highSidePoint(stretch, endMin));
   }

@@ -10,7 +10,7 @@ import {
   type NightRow,
   type ProfileRow,
 } from './rows';
-import { StorageError, type Connection, type NightRange, type Tables } from './types';
+import type { Connection, NightRange, Tables } from './types';
 
 const LIST_TABLES = ['nights', 'drinks', 'presets'] as const;
 const IN_RANGE = 'startAt >= ? AND startAt < ? ORDER BY startAt DESC LIMIT ?';
