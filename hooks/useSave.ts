@@ -54,13 +54,13 @@ export function useSave(): Saver {
     const result = await action();
     // Again, because this is when things move.
     shield.raise();
-    if (!result.ok) {
-      current.saving = false;
+    if (result.ok) haptics.saved();
+    else {
       haptics.failed();
       failures.setState({ failure: result.failure, owner: current.mounted ? id : null });
-      return;
     }
-    haptics.saved();
+    current.saving = result.ok && onSaved !== undefined;
+    if (!current.saving) return;
     // The new signal is drawn first, and then the sheet is taken down.
     afterFrame(() => {
       current.saving = false;

@@ -56,7 +56,7 @@ test('killed 20 times in a burst of writes, it keeps every confirmed one and no 
       else confirmed = Math.max(confirmed, Number(message.text()) || 0);
     });
     const killed = app.page.evaluate(burst, {
-      killAtMessage: random.between(12, 50),
+      killAtMessage: random.between(20, 60),
       stall: round % 2 === 0,
     });
     await expect(killed).rejects.toThrow(/closed|crashed/);

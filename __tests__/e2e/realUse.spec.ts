@@ -54,8 +54,13 @@ test('at 21:45, a start of 9.30 is 21:30', async ({ app }) => {
   await app.open('21:45');
   await app.setUp();
   await app.tap('plan-open', 'plan-earlier');
-  await app.get('plan-start-time').clear();
-  await app.get('plan-start-time').pressSequentially('9.30');
+  const field = app.get('plan-start-time');
+  await app.tap('plan-start-time');
+  // The field selects its text a moment after the tap, which no finger could beat.
+  await expect
+    .poll(() => field.evaluate((input) => [input.selectionStart, input.selectionEnd]))
+    .toEqual([0, 5]);
+  await field.pressSequentially('9.30');
   await expect(app.text('Today, 15 min ago')).toBeVisible();
 });
 
