@@ -283,7 +283,7 @@ export async function enlargeText(page) {
       const caps = {
         '[data-testid=overview-night]': 1,
         '[data-testid=repeat-drink], [data-testid=undo-text]': 1.3,
-        '[role=tab], [data-testid=footer]': 1.5,
+        '[role=tab], [data-testid=footer], [data-testid=wait-line]': 1.5,
         body: 2,
       };
       const cap = Object.entries(caps).find(([selector]) => node.closest(selector))[1];

@@ -128,3 +128,13 @@ test('with more than two nights ahead there is no repair and no advice, until th
   await world.setClock('19:30');
   expect([clockCheck(), world.guidance.state]).toEqual(['agrees', 'above_max']);
 });
+
+test('a repaired drink that lands in another’s minute is still the one to repeat', async () => {
+  await world.plan();
+  await world.drinkAt(['20:00:50']);
+  await world.drinkAt(['23:00:10'], SHOT);
+  await world.setClock('20:00:55');
+  await repair();
+  expect(drinkTimes()).toEqual([iso('20:00'), iso('20:00')]);
+  expect(world.drinks.map(({ name }) => name)).toEqual(['Shot', 'Beer']);
+});

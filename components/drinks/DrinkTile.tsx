@@ -84,7 +84,7 @@ function DrinkTile(
 /** It keeps its line when there is no wait, so that no tile moves as the minutes pass. */
 export function WaitLine({ children = '\u00a0' }: { children?: string }): ReactElement {
   return (
-    <Text variant="caption" style={styles.wait}>
+    <Text testID="wait-line" variant="caption" maxFontSizeMultiplier={1.5} style={styles.wait}>
       {children}
     </Text>
   );

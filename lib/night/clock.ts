@@ -44,16 +44,15 @@ function movedBack({ night, drinks }: NightLog, byMs: number, nowMs: number): Ni
     createdAt: move(night.createdAt),
     updatedAt,
   };
-  const moveDrink = (drink: Drink): Drink =>
-    moves(drink.consumedAt)
-      ? {
-          ...drink,
-          consumedAt: move(drink.consumedAt),
-          createdAt: move(drink.createdAt),
-          updatedAt,
-        }
-      : drink;
-  return holding(moved, drinks.map(moveDrink));
+  // A drink that lands in another's minute must still be the later one, which Repeat logs.
+  let createdAt: IsoTime | undefined;
+  const inLoggedOrder = [...drinks].sort((a, b) => toMs(a.createdAt) - toMs(b.createdAt));
+  const movedDrinks = inLoggedOrder.map((drink): Drink => {
+    const stays = !moves(drink.consumedAt);
+    createdAt = stays ? drink.createdAt : stampAfter(createdAt, toMs(move(drink.createdAt)));
+    return stays ? drink : { ...drink, consumedAt: move(drink.consumedAt), createdAt, updatedAt };
+  });
+  return holding(moved, movedDrinks);
 }
 
 /** No two starts the same, and the active night's still the last. */

@@ -173,7 +173,7 @@ export function createUser(world, random, tally) {
     applyProfile: (night) => act('applyCurrentProfile', night.id),
     async deleteNight(night) {
       await act('deleteNight', night.id);
-      diary.nights = diary.nights.filter((other) => other !== night);
+      diary.nights = diary.nights.filter(({ id }) => id !== night.id);
     },
   };
 
