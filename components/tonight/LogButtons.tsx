@@ -15,7 +15,7 @@ import { usePaint } from '@/hooks/usePaint';
 import { formatGrams } from '@/lib/format/numbers';
 import { gramsOf } from '@/lib/night/alcohol';
 import type { OpensOverlay } from './overlay';
-import { useTonight } from './TonightForecast';
+import { useDeferredTonight, useTonight } from './TonightForecast';
 
 export function LogButtons({ onOpen }: OpensOverlay): ReactElement {
   const paint = usePaint();
@@ -59,10 +59,10 @@ export function LogButtons({ onOpen }: OpensOverlay): ReactElement {
   );
 }
 
-/** Apart from the button, so that a new time does not redraw it. */
+/** Drawn a frame after the signal, while the shield is still up. */
 function RepeatWords(): ReactNode {
   const format = useFormat();
-  const { estimate, repeat } = useTonight();
+  const { estimate, repeat } = useDeferredTonight();
   if (!repeat) return null;
   const { serving, wait } = repeat;
   return (
