@@ -50,9 +50,10 @@ export function useSave(): Saver {
     if (current.saving) return;
     current.saving = true;
     failures.setState({ failure: null });
-    shield.raise();
+    // A sheet moves nothing until it is saved, and raising the shield holds up the write.
+    if (!onSaved) shield.raise();
     const result = await action();
-    // Again, because this is when things move.
+    // This is when things move.
     shield.raise();
     if (result.ok) haptics.saved();
     else {

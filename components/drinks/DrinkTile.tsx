@@ -63,6 +63,7 @@ function DrinkTile(
   const detail = sizesOnly ? sizeDetail : !terse && describe(tile, format);
   return (
     <Tappable
+      inPlace
       testID={tile.id}
       onPress={() => onLog(serving)}
       style={[styles.tile, inThirds && styles.third, paint.fill.fill]}

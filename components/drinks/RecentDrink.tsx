@@ -36,6 +36,7 @@ export function RecentDrink({ preset, waitFor, terse, onLog, save }: Props): Rea
     <View>
       <View aria-hidden={removed} style={[styles.line, removed && styles.gone]}>
         <Tappable
+          inPlace
           testID={removed ? undefined : 'tile-recent'}
           disabled={removed}
           onPress={() => onLog(preset)}

@@ -15,7 +15,7 @@ import { noteTap } from './lastTapped';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
-  /** The tap moves nothing, so the next may follow at once. Any other raises the tap shield. */
+  /** The tap itself moves nothing. Any other raises the tap shield, as does each save. */
   inPlace?: boolean;
   style?: StyleProp<ViewStyle>;
 }
