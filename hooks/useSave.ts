@@ -60,13 +60,14 @@ export function useSave(): Saver {
       haptics.failed();
       failures.setState({ failure: result.failure, owner: current.mounted ? id : null });
     }
-    current.saving = result.ok && onSaved !== undefined;
-    if (!current.saving) return;
-    // The new signal is drawn first, and then the sheet is taken down.
-    afterFrame(() => {
-      current.saving = false;
-      if (current.mounted) onSaved?.();
-    });
+
+    if (result.ok && onSaved) {
+      // The new signal is drawn first. Until the sheet goes, a second press is still dropped.
+      afterFrame(() => {
+        current.saving = false;
+        if (current.mounted) onSaved();
+      });
+    } else current.saving = false;
   }
 
   return { save, problem: failure ? FAILURES[failure] : undefined };

@@ -47,6 +47,7 @@ export function drawHighSide(timeline: Timeline, limitMin: number): BacPoint[] {
     const endMin = Math.min(stretch.toMin, limitMin);
     const zeroMin =
       stretch.fromMin + minutesToZero(stretch.highSidePct, HIGH_SIDE_FALL_PCT_PER_MIN);
+    // Read straight off the stretch: without a JIT, `highSidePoint` costs three calls.
     points.push({
       tMs: stretch.fromMin * MINUTE_MS,
       bacPct: Math.max(stretch.highSidePct, stretch.bacPct),
